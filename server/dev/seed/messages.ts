@@ -1,0 +1,3 @@
+import type { SeedStep } from './types.js';
+
+export const seedMessages: SeedStep = () => Promise.resolve();

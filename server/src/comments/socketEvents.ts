@@ -1,0 +1,7 @@
+import type { SocketEvent } from '../realtime/socketEvent.js';
+
+export type CommentServerEvents = {
+  'comment:new': (payload: unknown) => void;
+};
+
+export const commentSocketEvents: SocketEvent[] = [];

@@ -1,0 +1,30 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DB } from './types.generated.js';
+
+/** The connection pool's query builder, or a transaction. */
+export type Database = Kysely<DB>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function connectDatabase(databaseUrl: string, logger: Logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation takes far longer than any query of this server runs.
+    options: '-c jit=off',
+  });
+  // An 'error' event without a listener ends the process. The pool emits it for idle clients
+  // only, so each client needs a listener too.
+  pool.on('error', (error) => logger.debug(error, 'Idle database connection removed'));
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn(error, 'Database connection lost'));
+  });
+
+  const db = new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+  return { pool, db };
+}

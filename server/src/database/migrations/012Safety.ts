@@ -1,0 +1,52 @@
+import { sql, type Kysely } from 'kysely';
+
+export async function up(db: Kysely<unknown>) {
+  await sql`
+    create type report_target_type as enum ('user', 'look', 'comment', 'message');
+    create type report_reason as enum ('spam', 'nudity', 'harassment', 'scam_link', 'other');
+    create type report_state as enum ('open', 'dismissed', 'actioned');
+    create type moderation_action_kind as enum ('dismiss', 'hide', 'suspend', 'restore', 'unsuspend');
+
+    create table blocks (
+      blocker_id uuid not null references users on delete cascade,
+      blocked_id uuid not null references users on delete cascade,
+      created_at timestamptz(3) not null default now(),
+      primary key (blocker_id, blocked_id),
+      check (blocker_id <> blocked_id)
+    );
+    create index blocks_blocked_index on blocks (blocked_id, blocker_id);
+
+    -- evidence is a copy of the target at the time of the report; evidence_paths lists its files.
+    create table reports (
+      id uuid primary key default gen_random_uuid(),
+      reporter_id uuid references users on delete set null,
+      target_type report_target_type not null,
+      target_id uuid not null,
+      target_author_id uuid references users on delete set null,
+      reason report_reason not null,
+      note text,
+      state report_state not null default 'open',
+      evidence jsonb,
+      evidence_paths text[] not null default '{}',
+      created_at timestamptz(3) not null default now(),
+      resolved_at timestamptz(3),
+      unique (reporter_id, target_type, target_id)
+    );
+    create index reports_reporter_index on reports (reporter_id, created_at desc);
+    create index reports_target_index on reports (target_id, state);
+    create index reports_author_index on reports (target_author_id);
+    create index reports_open_index on reports (created_at desc, id desc) where state = 'open';
+    create index reports_resolved_index on reports (resolved_at desc, id desc) where state <> 'open';
+
+    create table moderation_actions (
+      id uuid primary key default gen_random_uuid(),
+      moderator_id uuid references users on delete set null,
+      target_type report_target_type not null,
+      target_id uuid not null,
+      action moderation_action_kind not null,
+      created_at timestamptz(3) not null default now()
+    );
+    create index moderation_actions_target_index on moderation_actions (target_id, created_at desc);
+    create index moderation_actions_moderator_index on moderation_actions (moderator_id);
+  `.execute(db);
+}
