@@ -1,0 +1,8 @@
+/** The in-app browser accepts only a lower-case scheme. The rest of the link stays as entered. */
+export function normalizeLinkScheme(url: string): string {
+  return url.replace(/^https/i, 'https');
+}
+
+export function getLinkHost(url: string): string {
+  return new URL(url).hostname.toLowerCase().replace(/^www\./, '');
+}
