@@ -1,0 +1,11 @@
+import type { FeedMode, FeedPage, Look } from '../../types/api.generated';
+import { apiClient } from './apiClient';
+
+export const MAX_EXCLUDED_LOOK_COUNT = 100;
+
+export async function getFeedPage(mode: FeedMode, excludedLookIds: string[]): Promise<Look[]> {
+  const { data } = await apiClient.get<FeedPage>('/feed', {
+    params: { mode, excludedLookIds: excludedLookIds.join(',') || undefined },
+  });
+  return data.items;
+}

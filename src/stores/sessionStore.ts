@@ -1,0 +1,81 @@
+import { create } from 'zustand';
+
+import { getCurrentUser, logOut } from '../services/api/authApi';
+import { getAppServices } from '../services/appServices';
+import { startQueryPersistence, stopQueryPersistence } from '../services/queryPersistence';
+import {
+  deleteStoredSession,
+  readStoredSession,
+  storeSession,
+  storeUser,
+} from '../services/sessionStorage';
+import type { CurrentUser, Session } from '../types/api.generated';
+import { deleteUserStores, loadUserStores, unloadUserStores } from './createUserStore';
+
+type SessionState = {
+  /** False until the stored session has been read at launch. */
+  isRestored: boolean;
+  session: Session | null;
+};
+
+export const useSessionStore = create<SessionState>(() => ({ isRestored: false, session: null }));
+
+export function getSession(): Session | null {
+  return useSessionStore.getState().session;
+}
+
+async function activateSession(session: Session): Promise<void> {
+  await Promise.all([loadUserStores(session.user.id), startQueryPersistence(session.user.id)]);
+  useSessionStore.setState({ session });
+}
+
+/** Reopens the stored session without a network request. */
+export async function restoreSession(): Promise<void> {
+  const session = await readStoredSession();
+  if (session) await activateSession(session);
+  useSessionStore.setState({ isRestored: true });
+}
+
+/** Signs in. A new token for the user who is already signed in keeps their screens and data. */
+export async function startSession(session: Session): Promise<void> {
+  const isSameUser = getSession()?.user.id === session.user.id;
+  if (isSameUser) {
+    useSessionStore.setState({ session });
+    await storeSession(session);
+    return;
+  }
+  await signOut();
+  await storeSession(session);
+  await activateSession(session);
+}
+
+export async function updateSessionUser(user: CurrentUser): Promise<void> {
+  const session = getSession();
+  if (session?.user.id !== user.id) return;
+  useSessionStore.setState({ session: { ...session, user } });
+  await storeUser(user);
+}
+
+/** Picks up a changed role or status. When the request fails, the stored user stays in effect. */
+export async function refreshSessionUser(): Promise<void> {
+  const [result] = await Promise.allSettled([getCurrentUser()]);
+  if (result.status === 'fulfilled') await updateSessionUser(result.value);
+}
+
+/** Ends the session on this device, and keeps the user's queue and drafts for their next sign-in. */
+export async function clearSession(): Promise<void> {
+  useSessionStore.setState({ session: null });
+  unloadUserStores();
+  await Promise.all([stopQueryPersistence(), deleteStoredSession()]);
+}
+
+/** Revokes the session and deletes everything that the user stored on this device. */
+export async function signOut(): Promise<void> {
+  const userId = getSession()?.user.id;
+  if (!userId) return;
+  // Signing out must work offline, where deleting the token is all that the device can do.
+  void Promise.allSettled([logOut()]);
+  await clearSession();
+  await deleteUserStores(userId);
+  await getAppServices().fileStorage.deleteDirectory(userId);
+}
