@@ -1,0 +1,25 @@
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+type Props = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+};
+
+export function AppPressable({ style, ...props }: Props) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,34 @@
+import type { Icon } from 'phosphor-react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../styles/colors';
+
+type Props = {
+  icon: Icon;
+};
+
+export function CardsIllustration({ icon: CardIcon }: Props) {
+  return (
+    <View aria-hidden style={styles.container}>
+      <View style={[styles.card, styles.leftCard]} />
+      <View style={[styles.card, styles.rightCard]} />
+      <View style={[styles.card, styles.frontCard]}>
+        <CardIcon size={48} color={colors.text} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: 190, height: 164, alignSelf: 'center', alignItems: 'center' },
+  card: { position: 'absolute', width: 104, height: 140, borderRadius: 18 },
+  leftCard: {
+    backgroundColor: colors.surfaceMuted,
+    transform: [{ translateX: -30 }, { translateY: 12 }, { rotate: '-12deg' }],
+  },
+  rightCard: {
+    backgroundColor: colors.accentMuted,
+    transform: [{ translateX: 30 }, { translateY: 12 }, { rotate: '12deg' }],
+  },
+  frontCard: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accent },
+});

@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import {
+  interpolate,
+  type SharedValue,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+const COVERED_CARD_SCALE = 0.97;
+
+/** Names the dragged card, so that the progress of a finished swipe never scales another one. */
+export type StackDrag = { lookId: string; progress: number } | null;
+
+type Options = {
+  lookId: string;
+  /** The look on the card directly above this one, undefined for the top card. */
+  coveringLookId: string | undefined;
+  swipeProgress: Readonly<Pick<SharedValue<number>, 'get'>>;
+  stackDrag: SharedValue<StackDrag>;
+};
+
+/** Publishes this card's drag to the stack, and grows this card as the one above is dragged away. */
+export function useCardScale({ lookId, coveringLookId, swipeProgress, stackDrag }: Options) {
+  const restingGrowth = coveringLookId === undefined ? 1 : 0;
+  const growth = useSharedValue(restingGrowth);
+
+  useAnimatedReaction(
+    () => Math.abs(swipeProgress.get()),
+    (progress) => stackDrag.set({ lookId, progress }),
+  );
+
+  useAnimatedReaction(
+    () => stackDrag.get(),
+    (drag) => {
+      if (drag && drag.lookId === coveringLookId) growth.set(drag.progress);
+    },
+  );
+
+  useEffect(() => growth.set(withTiming(restingGrowth)), [growth, restingGrowth]);
+
+  return useAnimatedStyle(() => ({
+    transform: [{ scale: interpolate(growth.get(), [0, 1], [COVERED_CARD_SCALE, 1]) }],
+  }));
+}

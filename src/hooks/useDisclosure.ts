@@ -1,0 +1,8 @@
+import { useState } from 'react';
+
+/** The open state of one sheet. */
+export function useDisclosure() {
+  const [isOpen, setIsOpen] = useState(false);
+
+  return { isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) };
+}

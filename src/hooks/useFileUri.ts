@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { getAppServices } from '../services/appServices';
+import { queryKeys } from '../services/queryKeys';
+
+/** Resolves a FileStorage path: undefined while it resolves, null when the file is missing. */
+export function useFileUri(path: string): string | null | undefined {
+  return useQuery({
+    queryKey: queryKeys.fileUri(path),
+    queryFn: () => getAppServices().fileStorage.getFileUri(path),
+    staleTime: 'static',
+  }).data;
+}
