@@ -1,0 +1,73 @@
+import { StarFourIcon } from 'phosphor-react-native/src/icons/StarFour';
+import { StyleSheet, View } from 'react-native';
+
+import { useProfile } from '../../queries/profiles';
+import { colors } from '../../styles/colors';
+import { sizes, spacing } from '../../styles/spacing';
+import type { Look } from '../../types/api.generated';
+import { formatCount } from '../../utils/format';
+import { Avatar } from '../common/Avatar';
+import { ControlText } from '../common/ControlText';
+import { ProfileLink } from '../common/ProfileLink';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { OwnLookMenuButton } from '../create/OwnLookMenuButton';
+import { FollowButton } from '../profile/FollowButton';
+import { LookSafetyButton } from '../safety/LookSafetyButton';
+
+type Props = {
+  look: Look;
+  isOwnLook: boolean;
+  /** What the viewer's queued vote will add to the creator's score. */
+  pendingScoreChange: number;
+};
+
+export function LookDetailHeader({ look, isOwnLook, pendingScoreChange }: Props) {
+  const { creator } = look;
+  const { data: profile } = useProfile(creator.id);
+  const scoreText =
+    profile && `${formatCount(profile.thingScore + pendingScoreChange)} THING score`;
+
+  const actions = isOwnLook ? (
+    <OwnLookMenuButton look={look} />
+  ) : (
+    <>
+      {profile && <FollowButton profile={profile} />}
+      <LookSafetyButton look={look} />
+    </>
+  );
+
+  return (
+    <ScreenHeader actions={actions}>
+      <ProfileLink
+        user={creator}
+        accessibilityLabel={scoreText && `@${creator.handle}'s profile, ${scoreText}`}
+        style={styles.creator}
+      >
+        <Avatar user={creator} size={36} />
+        <View style={styles.names}>
+          <ControlText variant="bodyStrong">@{creator.handle}</ControlText>
+          {!!scoreText && (
+            <View style={styles.score}>
+              <StarFourIcon size={12} weight="fill" color={colors.textSecondary} />
+              <ControlText variant="caption" color="textSecondary">
+                {scoreText}
+              </ControlText>
+            </View>
+          )}
+        </View>
+      </ProfileLink>
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  creator: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  names: { flex: 1 },
+  score: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,9 @@
+import type { UserSummary } from '../../types/api.generated';
+
+type Props = {
+  user: UserSummary;
+};
+
+export function UserSafetyButton(_props: Props) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EditLookScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TagProductsScreen() {
+  return null;
+}
