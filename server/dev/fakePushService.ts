@@ -1,5 +1,6 @@
 import type { CoreContext } from '../src/context.js';
-import type { PushPayload, PushService } from '../src/notifications/pushService.js';
+import type { PushService } from '../src/notifications/pushService.js';
+import type { PushPayload } from '../src/notifications/schemas.js';
 import { createSocketPushService } from '../src/notifications/socketPushService.js';
 
 export type SentPush = { userId: string; payload: PushPayload };

@@ -1,6 +1,6 @@
-export type PushToken = { userId: string; sessionId: string; token: string; platform: string };
+import type { PushPayload } from './schemas.js';
 
-export type PushPayload = { title: string; body: string };
+export type PushToken = { userId: string; sessionId: string; token: string; platform: string };
 
 export type PushService = {
   register: (token: PushToken) => Promise<void>;
