@@ -1,0 +1,22 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import type { Size } from '../utils/tagGeometry';
+
+const MAX_EDGE_LENGTH = 2_048;
+const JPEG_QUALITY = 0.85;
+
+export type LocalPhoto = Size & { uri: string };
+
+/** Writes an upright JPEG to the cache directory. The picker can return HEIC, which the API refuses. */
+export async function convertPhoto(photo: LocalPhoto): Promise<LocalPhoto> {
+  const context = ImageManipulator.manipulate(photo.uri);
+  const longerEdge = photo.width > photo.height ? 'width' : 'height';
+  if (photo[longerEdge] > MAX_EDGE_LENGTH) context.resize({ [longerEdge]: MAX_EDGE_LENGTH });
+
+  // Both objects hold a native bitmap, which would otherwise wait for the garbage collector.
+  const image = await context.renderAsync().finally(() => context.release());
+  const { uri, width, height } = await image
+    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+    .finally(() => image.release());
+  return { uri, width, height };
+}
