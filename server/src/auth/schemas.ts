@@ -12,7 +12,8 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE)
-  .pipe(z.email(INVALID_EMAIL_MESSAGE));
+  .regex(z.regexes.html5Email, INVALID_EMAIL_MESSAGE)
+  .refine((email) => email.lastIndexOf('.') > email.indexOf('@'), INVALID_EMAIL_MESSAGE);
 
 export const newPasswordSchema = z
   .string()

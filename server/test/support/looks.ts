@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import type { Looks, VoteValue } from '../../src/database/types.generated.js';
 import { uploadTestImage } from './media.js';
 import { db } from './server.js';
@@ -59,4 +59,34 @@ export async function updateLookRow(lookId: string, columns: Updateable<Looks>) 
 
 export function hideLook(lookId: string) {
   return updateLookRow(lookId, { status: 'hidden', hiddenReason: 'under_review' });
+}
+
+/** Inserts looks without photos, bypassing the daily limit, and returns their ids. */
+export async function insertLookRows(
+  creator: TestUser,
+  lookCount: number,
+  columns: Updateable<Looks> = {},
+) {
+  const rows = Array.from({ length: lookCount }, () => ({
+    id: randomUUID(),
+    creatorId: creator.id,
+    caption: '',
+    feedScore: 0,
+    ...columns,
+  }));
+  await db.insertInto('looks').values(rows).execute();
+  return rows.map((row) => row.id);
+}
+
+/** Returns the looks whose counters differ from their vote rows. */
+export function findLooksWithWrongCounters() {
+  const countVotes = (value: VoteValue) =>
+    sql<number>`(select count(*) from votes where look_id = looks.id and value = ${value})`;
+  return db
+    .selectFrom('looks')
+    .select(['id', 'thingCount', 'nothingCount'])
+    .where((eb) =>
+      eb('thingCount', '<>', countVotes('thing')).or('nothingCount', '<>', countVotes('nothing')),
+    )
+    .execute();
 }

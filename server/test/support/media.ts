@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { createImage, createVoiceClip } from './mediaFixtures.js';
-import { context } from './server.js';
+import { api, context } from './server.js';
 import type { TestUser } from './users.js';
 
 /** Returns the pending request, so that a test can expect a refusal. */
@@ -20,4 +20,9 @@ export async function uploadTestVoiceClip(user: TestUser, durationSec = 3) {
 
 export function listMediaFiles() {
   return readdir(context.mediaStorage.directory);
+}
+
+export async function downloadFile(url: string): Promise<Buffer> {
+  const response = await api.get(url).responseType('blob').expect(200);
+  return response.body;
 }
