@@ -40,7 +40,10 @@ describe.each(['for_you', 'following'])('GET /feed?mode=%s', (mode) => {
     [
       'the viewer reported',
       () =>
-        viewer.api.post('/reports').send({ targetType: 'look', targetId: look.id, reason: 'spam' }),
+        db
+          .insertInto('reports')
+          .values({ reporterId: viewer.id, targetType: 'look', targetId: look.id, reason: 'spam' })
+          .execute(),
     ],
     ['that is hidden', () => hideLook(look.id)],
     ['that is deleted', () => creator.api.delete(`/looks/${look.id}`)],
