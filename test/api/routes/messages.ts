@@ -1,0 +1,3 @@
+import type { RouteHandlers } from '../types';
+
+export const messageRoutes: RouteHandlers = {};

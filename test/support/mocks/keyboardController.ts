@@ -1,0 +1,3 @@
+jest.doMock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
