@@ -11,7 +11,7 @@ jest.doMock('expo-constants', () => {
   return {
     ...expoConstants,
     __esModule: true,
-    default: { ...expoConstants.default, expoConfig: { scheme: 'swingtag' } },
+    default: { ...expoConstants.default, expoConfig: { scheme: 'swingtag' }, executionEnvironment: 'bare' },
   };
 });
 
