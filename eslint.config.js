@@ -66,6 +66,11 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
   },
   {
+    files: ['e2e/**'],
+    // Playwright reads a fixture's dependencies from its destructured parameter, even if it has none.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

@@ -15,3 +15,21 @@ function dispatchConnectionChange() {
 
 window.addEventListener('online', dispatchConnectionChange);
 window.addEventListener('offline', dispatchConnectionChange);
+
+// A mouse drag ends with a click on the element under the pointer. On a phone a drag cancels the press.
+const MAX_CLICK_DISTANCE = 10;
+
+let pointerDownPosition = { x: 0, y: 0 };
+
+function handlePointerDown({ x, y }: PointerEvent) {
+  pointerDownPosition = { x, y };
+}
+
+function suppressClickAfterDrag(event: MouseEvent) {
+  const isPointerClick = event.detail > 0;
+  const distance = Math.hypot(event.x - pointerDownPosition.x, event.y - pointerDownPosition.y);
+  if (isPointerClick && distance > MAX_CLICK_DISTANCE) event.stopPropagation();
+}
+
+window.addEventListener('pointerdown', handlePointerDown, { capture: true });
+window.addEventListener('click', suppressClickAfterDrag, { capture: true });
