@@ -25,7 +25,7 @@ export const pushPayloadSchema = z
 export const pushTokenRequestSchema = z
   .object({
     token: storableStringSchema.min(1).max(MAX_PUSH_TOKEN_LENGTH),
-    platform: z.enum(['ios', 'android', 'web']),
+    platform: z.enum(['ios', 'android']),
   })
   .meta({ id: 'PushTokenRequest' });
 

@@ -13,8 +13,19 @@ export async function up(db: Kysely<unknown>) {
       unique (user_a, user_b),
       check (user_a < user_b)
     );
-    create index conversations_user_a_index on conversations (user_a, last_message_at desc, id desc);
-    create index conversations_user_b_index on conversations (user_b, last_message_at desc, id desc);
+    create index conversations_user_b_index on conversations (user_b);
+
+    -- One row per participant from the first message on, so that an inbox is one index range.
+    create table inbox_entries (
+      conversation_id uuid not null references conversations on delete cascade,
+      user_id uuid not null references users on delete cascade,
+      last_message_at timestamptz(3) not null,
+      has_unread boolean not null,
+      primary key (conversation_id, user_id)
+    );
+    create index inbox_entries_user_index
+      on inbox_entries (user_id, last_message_at desc, conversation_id desc);
+    create index inbox_entries_unread_index on inbox_entries (user_id) where has_unread;
 
     create table messages (
       id uuid primary key,
