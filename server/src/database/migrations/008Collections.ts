@@ -9,7 +9,7 @@ export async function up(db: Kysely<unknown>) {
       is_default boolean not null default false,
       created_at timestamptz(3) not null default now()
     );
-    create unique index collections_name_key on collections (owner_id, lower(name));
+    create unique index collections_name_key on collections (owner_id, lower(normalize(name)));
     create unique index collections_default_key on collections (owner_id) where is_default;
 
     create table collection_items (
