@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CommonActions } from '@react-navigation/native';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { App } from '../../App';
@@ -56,7 +56,7 @@ export async function terminateApp() {
   const storageEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   const token = await secureTokenStorage.getToken();
 
-  cleanup();
+  await cleanupAsync();
   // Ending the session empties every store and cache. What it deletes from storage is restored below.
   if (useSessionStore.getState().isRestored) await clearSession();
   useSessionStore.setState({ isRestored: false });
