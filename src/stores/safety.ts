@@ -1,0 +1,64 @@
+import { partialMatchKey, type Query } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import { createBlock, createReport, deleteBlock } from '../services/api/safetyApi';
+import { queryClient, refreshQueries } from '../services/queryClient';
+import { queryKeys } from '../services/queryKeys';
+import type { CreateReportRequest, Look } from '../types/api.generated';
+import { createUserStore } from './createUserStore';
+import { useFeedLoaderStore } from './feedLoader';
+import { removeFeedLooks } from './feedStore';
+
+/** The empty key is a prefix of every query key. */
+const ALL_QUERIES_KEY: string[] = [];
+
+/** The note of the last unsent report, which survives closing its sheet. */
+export const useReportDraftStore = createUserStore(
+  'reportDraft',
+  z.object({ targetId: z.string(), note: z.string() }),
+  () => ({ targetId: '', note: '' }),
+);
+
+function removeCards(shouldRemove: (look: Look) => boolean): void {
+  removeFeedLooks(shouldRemove);
+  // Replacing the requests discards a page in flight, which could bring the cards back.
+  useFeedLoaderStore.setState({ for_you: { status: 'idle' }, following: { status: 'idle' } });
+}
+
+/** Removes a user's looks, comments, messages and list rows from the feed and the query cache. */
+export async function removeUserContent(userId: string): Promise<void> {
+  removeCards((look) => look.creator.id === userId);
+
+  // Every record carries its author's id, so this also finds quoted comments and shared looks.
+  const containsUser = (query: Query) => JSON.stringify(query.state.data ?? null).includes(userId);
+  const isProfile = (query: Query) => partialMatchKey(query.queryKey, queryKeys.profiles);
+  queryClient.removeQueries({ type: 'inactive', predicate: containsUser });
+  // An open profile stays on screen and changes to its blocked state.
+  void queryClient.resetQueries({ predicate: (query) => containsUser(query) && !isProfile(query) });
+
+  await refreshQueries(ALL_QUERIES_KEY);
+  // Collections stay cached for saving offline, and their covers carry no author.
+  await queryClient.refetchQueries({ queryKey: queryKeys.collections, type: 'inactive' });
+}
+
+async function sendReport(report: CreateReportRequest): Promise<void> {
+  await createReport(report);
+  useReportDraftStore.setState({ note: '' });
+}
+
+export async function reportTarget(report: CreateReportRequest): Promise<void> {
+  await sendReport(report);
+  if (report.targetType === 'look') removeCards((look) => look.id === report.targetId);
+}
+
+/** `report` is sent first, because the block unmounts the sheet that could show its error. */
+export async function blockUser(userId: string, report?: CreateReportRequest): Promise<void> {
+  if (report) await sendReport(report);
+  await createBlock(userId);
+  void removeUserContent(userId);
+}
+
+export async function unblockUser(userId: string): Promise<void> {
+  await deleteBlock(userId);
+  await refreshQueries(ALL_QUERIES_KEY);
+}
