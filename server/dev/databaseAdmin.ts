@@ -80,5 +80,5 @@ export async function prepareDatabase(databaseUrl: string) {
   }
 
   const { pool, db } = connectDatabase(databaseUrl, createLogger('error'));
-  await migrateDatabase(db).finally(() => pool.end());
+  await migrateDatabase({ pool, db }).finally(() => pool.end());
 }

@@ -9,7 +9,9 @@ try {
   await prepareDatabase(databaseUrl);
   const db = await dialect.introspector.connect({ connectionString: databaseUrl, dialect });
   const outFile = path.resolve(import.meta.dirname, '../src/database/types.generated.ts');
-  await generate({ db, dialect, outFile, camelCase: true }).finally(() => db.destroy());
+  await generate({ db, dialect, outFile, camelCase: true, includePattern: 'public.*' }).finally(
+    () => db.destroy(),
+  );
 } finally {
   await dropDatabase(databaseUrl);
 }

@@ -1,6 +1,6 @@
 import { Argument, program } from 'commander';
 import { environmentSchema, parseEnvironment } from './config.js';
-import { connectDatabase, type Database } from './database/connection.js';
+import { connectDatabase, type DatabaseConnection } from './database/connection.js';
 import { migrateDatabase } from './database/migrate.js';
 import { jobs, type JobName } from './jobs/jobs.js';
 import { createLogger } from './logger.js';
@@ -9,21 +9,21 @@ import { grantModeratorRole } from './users/queries.js';
 
 const logger = createLogger('warn');
 
-async function runWithDatabase(action: (db: Database) => Promise<void>) {
+async function runWithDatabase(action: (connection: DatabaseConnection) => Promise<void>) {
   const { DATABASE_URL } = parseEnvironment(
     environmentSchema.pick({ DATABASE_URL: true }),
     process.env,
   );
   const { pool, db } = connectDatabase(DATABASE_URL, logger);
-  await action(db).finally(() => pool.end());
+  await action({ pool, db }).finally(() => pool.end());
 }
 
 program
   .command('migrate')
   .description('apply pending database migrations')
   .action(() =>
-    runWithDatabase(async (db) => {
-      const migrationNames = await migrateDatabase(db);
+    runWithDatabase(async (connection) => {
+      const migrationNames = await migrateDatabase(connection);
       console.log(`Applied migrations: ${migrationNames.join(', ') || 'none pending'}`);
     }),
   );
@@ -33,7 +33,7 @@ program
   .description('give an account the moderator role')
   .argument('<email>')
   .action((email: string) =>
-    runWithDatabase(async (db) => {
+    runWithDatabase(async ({ db }) => {
       const user = await grantModeratorRole(db, email.trim().toLowerCase());
       if (!user) program.error(`No account has the email ${email}`);
       console.log(`${email} is now a moderator`);
@@ -45,7 +45,7 @@ program
   .description('run a scheduled job once')
   .addArgument(new Argument('<name>').choices(Object.keys(jobs)))
   .action((name: JobName) =>
-    runWithDatabase(async (db) => {
+    runWithDatabase(async ({ db }) => {
       const { MEDIA_DIRECTORY } = parseEnvironment(
         environmentSchema.pick({ MEDIA_DIRECTORY: true }),
         process.env,

@@ -7,7 +7,7 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 /** Starts the jobs and the listener, and stops both on SIGTERM or SIGINT. Resolves with the port. */
 export async function runUntilShutdown(server: Awaited<ReturnType<typeof createServer>>) {
   const { logger } = server.context;
-  const jobRunner = await startJobRunner(server.context);
+  const jobRunner = startJobRunner(server.context);
   const port = await server.listen();
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {

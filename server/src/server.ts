@@ -42,6 +42,11 @@ export async function createServer({ config, logger, createServices, middleware 
 
     /** Closes the sockets, waits for requests in flight, then closes the pool. */
     async close() {
+      // Otherwise a client that keeps sending on an open connection would delay the shutdown.
+      httpServer.keepAliveTimeout = 1;
+      httpServer.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
       await io.close();
       await pool.end();
     },

@@ -115,6 +115,8 @@ export async function seedAccounts(context: StorageContext) {
   const voters = await Promise.all(VOTERS.map((account) => createAccount(context, account)));
   const moderator = await createAccount(context, MODERATOR);
   await grantModeratorRole(context.db, MODERATOR.loginEmail);
+  // The first proof of an address clears its password, which would end the demo sign-in.
+  await context.db.updateTable('users').set({ emailVerifiedAt: new Date() }).execute();
   return { creators, voters, moderator };
 }
 

@@ -6,9 +6,11 @@ import type { DB } from './types.generated.js';
 /** The connection pool's query builder, or a transaction. */
 export type Database = Kysely<DB>;
 
+export type DatabaseConnection = { pool: pg.Pool; db: Database };
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export function connectDatabase(databaseUrl: string, logger: Logger) {
+export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseConnection {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

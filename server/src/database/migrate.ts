@@ -1,5 +1,6 @@
+import { runMigrations as migrateJobSchema } from 'graphile-worker';
 import { Migrator } from 'kysely';
-import type { Database } from './connection.js';
+import type { DatabaseConnection } from './connection.js';
 import * as accounts from './migrations/001Accounts.js';
 import * as libraryTables from './migrations/002LibraryTables.js';
 import * as media from './migrations/003Media.js';
@@ -31,12 +32,13 @@ const migrations = {
 };
 
 /** Applies the pending migrations in one transaction and returns their names. */
-export async function migrateDatabase(db: Database) {
+export async function migrateDatabase({ pool, db }: DatabaseConnection) {
   const migrator = new Migrator({
     db,
     provider: { getMigrations: () => Promise.resolve(migrations) },
   });
   const { error, results = [] } = await migrator.migrateToLatest();
   if (error) throw new Error('Database migration failed', { cause: error });
+  await migrateJobSchema({ pgPool: pool });
   return results.map((result) => result.migrationName);
 }

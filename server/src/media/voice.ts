@@ -13,11 +13,6 @@ import { ApiError } from '../http/errors.js';
 const MAX_VOICE_BYTES = 10 * 1024 * 1024;
 const MIN_DURATION_SEC = 1;
 const MAX_DURATION_SEC = 60;
-const DURATION_TOLERANCE_SEC = 0.25;
-
-function openClip(file: Uint8Array) {
-  return new Input({ source: new BufferSource(file), formats: ALL_FORMATS });
-}
 
 function createUnsupportedError(description: string, cause?: unknown) {
   return new ApiError(
@@ -63,7 +58,7 @@ export async function convertVoiceClip(file: Buffer) {
     );
   }
 
-  const input = openClip(file);
+  const input = new Input({ source: new BufferSource(file), formats: ALL_FORMATS });
   try {
     await assertAacInMp4(input);
     const durationSec = Math.min(await input.computeDuration(), MAX_DURATION_SEC);
@@ -74,12 +69,7 @@ export async function convertVoiceClip(file: Buffer) {
         `durationSec must be at least ${MIN_DURATION_SEC}, received ${durationSec}`,
       );
     }
-
-    const content = await remuxClip(input, durationSec);
-    // The index of a truncated file still lists the packets that are missing.
-    const missingSec = durationSec - (await openClip(content).computeDuration());
-    if (missingSec > DURATION_TOLERANCE_SEC) throw createUnsupportedError('a truncated file');
-    return { content, durationSec: Math.round(durationSec) };
+    return { content: await remuxClip(input, durationSec), durationSec: Math.round(durationSec) };
   } catch (error) {
     throw error instanceof ApiError ? error : createUnsupportedError('unreadable data', error);
   } finally {
