@@ -1,41 +1,20 @@
-import { sql } from 'kysely';
+import { secondsInDay } from 'date-fns/constants';
 import type { Database } from '../database/connection.js';
 import { initialFeedScore } from '../feed/feedScore.js';
 import { ApiError } from '../http/errors.js';
+import { assertBelowRollingLimit } from '../http/rollingLimit.js';
 import { attachMedia } from '../media/service.js';
 import { replacePhotoTags } from '../tags/service.js';
 import { lockUsers } from '../users/queries.js';
 import { getLook } from './queries.js';
 import type { CreateLookRequest } from './schemas.js';
 
-const MAX_LOOKS_PER_DAY = 20;
+const LOOK_LIMIT = {
+  maxCount: 20,
+  windowSec: secondsInDay,
+  errorCode: 'look_limit_reached',
+} as const;
 const PHOTO_COLUMNS = ['id', 'path', 'thumbnailPath', 'thumbhash', 'width', 'height'] as const;
-
-/** The window is rolling, and deleted looks count. */
-async function assertBelowDailyLimit(transaction: Database, creatorId: string) {
-  const windowStart = sql<Date>`(now() - interval '24 hours')`;
-  const limitingLook = await transaction
-    .selectFrom('looks')
-    .select(
-      sql<number>`ceil(extract(epoch from created_at - ${windowStart}))::integer`.as(
-        'retryAfterSec',
-      ),
-    )
-    .where('creatorId', '=', creatorId)
-    .where('createdAt', '>', windowStart)
-    .orderBy('createdAt', 'desc')
-    .offset(MAX_LOOKS_PER_DAY - 1)
-    .limit(1)
-    .executeTakeFirst();
-  if (limitingLook) {
-    throw new ApiError(
-      429,
-      'look_limit_reached',
-      `A user can publish at most ${MAX_LOOKS_PER_DAY} looks in 24 hours`,
-      { retryAfterSec: limitingLook.retryAfterSec },
-    );
-  }
-}
 
 async function insertLook(
   transaction: Database,
@@ -76,7 +55,11 @@ export function publishLook(db: Database, creatorId: string, request: CreateLook
       .executeTakeFirst();
 
     if (!publishedLook) {
-      await assertBelowDailyLimit(transaction, creatorId);
+      // Deleted looks count too.
+      await assertBelowRollingLimit(
+        transaction.selectFrom('looks').where('creatorId', '=', creatorId),
+        LOOK_LIMIT,
+      );
       await insertLook(transaction, creatorId, request);
     }
     return getLook(transaction, creatorId, request.id);

@@ -40,10 +40,7 @@ describe.each(['for_you', 'following'])('GET /feed?mode=%s', (mode) => {
     [
       'the viewer reported',
       () =>
-        db
-          .insertInto('reports')
-          .values({ reporterId: viewer.id, targetType: 'look', targetId: look.id, reason: 'spam' })
-          .execute(),
+        viewer.api.post('/reports').send({ targetType: 'look', targetId: look.id, reason: 'spam' }),
     ],
     ['that is hidden', () => hideLook(look.id)],
     ['that is deleted', () => creator.api.delete(`/looks/${look.id}`)],
