@@ -1,7 +1,17 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import type { Look } from '../../types/api.generated';
+import { useCommentThread } from '../../hooks/useCommentThread';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { spacing } from '../../styles/spacing';
+import type { Comment, Look } from '../../types/api.generated';
+import { formatCommentsTitle } from '../../utils/comments';
+import { AppText } from '../common/AppText';
+import { ComposerKeyboardView } from '../composer/ComposerKeyboardView';
+import { CommentComposer } from './CommentComposer';
+import { CommentList } from './CommentList';
+import { ScrollToCommentsContext } from './CommentsButton';
 
 type Props = {
   look: Look;
@@ -9,6 +19,33 @@ type Props = {
   header: ReactElement;
 };
 
-export function LookComments({ header }: Props) {
-  return <ScrollView>{header}</ScrollView>;
+export function LookComments({ look, header }: Props) {
+  const thread = useCommentThread(look.id, look.creator.id);
+  const listRef = useRef<FlashListRef<Comment>>(null);
+  const [headerSize, handleHeaderLayout] = useLayoutSize();
+  const isReadOnly = look.status !== 'published';
+
+  function scrollToComments() {
+    listRef.current?.scrollToOffset({ offset: headerSize?.height ?? 0, animated: true });
+  }
+
+  const listHeader = (
+    <ScrollToCommentsContext value={scrollToComments}>
+      <View onLayout={handleHeaderLayout}>{header}</View>
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {formatCommentsTitle(look.commentCount)}
+      </AppText>
+    </ScrollToCommentsContext>
+  );
+
+  return (
+    <ComposerKeyboardView>
+      <CommentList ref={listRef} thread={thread} header={listHeader} isReadOnly={isReadOnly} />
+      {!isReadOnly && <CommentComposer thread={thread} onSubmitted={scrollToComments} />}
+    </ComposerKeyboardView>
+  );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+});

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Quote } from '../../stores/composerStore';
+import { sizes, spacing } from '../../styles/spacing';
+import type { UserSummary } from '../../types/api.generated';
+import { formatRelativeTime } from '../../utils/format';
+import { Avatar } from '../common/Avatar';
+import { Badge } from '../common/Badge';
+import { ControlText } from '../common/ControlText';
+import { ProfileLink } from '../common/ProfileLink';
+import { QuoteLine } from './QuoteLine';
+
+export const COMMENT_AVATAR_SIZE = 36;
+export const COMMENT_PLAYER_STYLE = { maxWidth: 264 };
+
+const HEADER_HEIGHT = 24;
+
+type Props = {
+  author: UserSummary;
+  isCreator: boolean;
+  createdAt: string;
+  quote: Quote | null;
+  actions?: ReactNode;
+  children: ReactNode;
+};
+
+export function CommentLayout({ author, isCreator, createdAt, quote, actions, children }: Props) {
+  return (
+    <View role="article" style={styles.row}>
+      <ProfileLink user={author} style={styles.avatar}>
+        <Avatar user={author} size={COMMENT_AVATAR_SIZE} />
+      </ProfileLink>
+      <View style={styles.content}>
+        <View style={styles.header}>
+          <View style={styles.byline}>
+            <ControlText variant="captionStrong">@{author.handle}</ControlText>
+            {isCreator && <Badge label="Creator" background="accentMuted" style={styles.badge} />}
+            <ControlText variant="caption" color="textSecondary">
+              {formatRelativeTime(createdAt)}
+            </ControlText>
+          </View>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+        {quote && <QuoteLine quote={quote} />}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: 10,
+    paddingBottom: 6,
+  },
+  avatar: { width: sizes.touchTarget, height: sizes.touchTarget },
+  content: { flex: 1, gap: 2 },
+  header: { zIndex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  byline: {
+    flex: 1,
+    minHeight: HEADER_HEIGHT,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  badge: { paddingVertical: 2 },
+  // The negative margins let full-size touch targets overlap the row's padding.
+  actions: {
+    flexDirection: 'row',
+    marginRight: -spacing.md,
+    marginVertical: (HEADER_HEIGHT - sizes.touchTarget) / 2,
+  },
+});

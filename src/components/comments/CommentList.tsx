@@ -1,0 +1,84 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CommentThread } from '../../hooks/useCommentThread';
+import { spacing } from '../../styles/spacing';
+import type { Comment } from '../../types/api.generated';
+import { EmptyState } from '../common/EmptyState';
+import { PagedList } from '../common/PagedList';
+import { RowsSkeleton } from '../common/RowsSkeleton';
+import { COMMENT_AVATAR_SIZE } from './CommentLayout';
+import { CommentMenu } from './CommentMenu';
+import { CommentRow } from './CommentRow';
+import { PendingCommentRow } from './PendingCommentRow';
+
+type Props = {
+  ref: Ref<FlashListRef<Comment>>;
+  thread: CommentThread;
+  header?: ReactNode;
+  /** No composer follows the list. */
+  isReadOnly?: boolean;
+};
+
+export function CommentList({ ref, thread, header, isReadOnly = false }: Props) {
+  const { creatorId, query, outbox, startReply } = thread;
+  // The list holds the menu, because a recycled row would carry it over to another comment.
+  const [menuComment, setMenuComment] = useState<Comment | null>(null);
+
+  const pendingRows = outbox.items
+    .map((item) => (
+      <PendingCommentRow key={item.id} item={item} creatorId={creatorId} onRetry={outbox.retry} />
+    ))
+    .reverse();
+
+  return (
+    <>
+      <PagedList
+        ref={ref}
+        query={query}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item }) => (
+          <CommentRow
+            comment={item}
+            isCreator={item.author.id === creatorId}
+            onReply={isReadOnly ? undefined : startReply}
+            onOpenMenu={setMenuComment}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            {header}
+            {pendingRows}
+          </>
+        }
+        skeleton={<RowsSkeleton rowCount={4} avatarSize={COMMENT_AVATAR_SIZE} />}
+        emptyState={
+          pendingRows.length > 0 || isReadOnly ? (
+            <></>
+          ) : (
+            <EmptyState
+              icon={ChatCircleIcon}
+              title="No comments yet"
+              message="Say what makes this look work."
+            />
+          )
+        }
+        contentContainerStyle={isReadOnly ? undefined : styles.contentAboveComposer}
+      />
+      {menuComment && (
+        <CommentMenu
+          comment={menuComment}
+          creatorId={creatorId}
+          onClose={() => setMenuComment(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  contentAboveComposer: { paddingBottom: spacing.sm },
+});

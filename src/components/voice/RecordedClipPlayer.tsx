@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useFileUri } from '../../hooks/useFileUri';
+import type { RecordedClip } from '../../stores/composerStore';
+import { stopPlayback, usePlaybackStore } from '../../stores/playbackStore';
+import { VoicePlayer } from './VoicePlayer';
+
+type Props = {
+  clip: RecordedClip;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Plays a clip that is still on the device. */
+export function RecordedClipPlayer({ clip, style }: Props) {
+  const audioUrl = useFileUri(clip.path) ?? null;
+
+  // Sending or discarding the clip unmounts this player and deletes its file.
+  useEffect(
+    () => () => {
+      if (audioUrl && usePlaybackStore.getState().audioUrl === audioUrl) stopPlayback();
+    },
+    [audioUrl],
+  );
+
+  return <VoicePlayer clip={{ ...clip, audioUrl }} style={style} />;
+}

@@ -1,0 +1,29 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+
+import { postComment, useComments } from '../queries/comments';
+import { updateComposerDraft } from '../stores/composerStore';
+import type { QuotedComment } from '../types/api.generated';
+import { createQuote } from '../utils/comments';
+import { useOutbox } from './useOutbox';
+
+/** What a look's comment list and its composer share. */
+export function useCommentThread(lookId: string, creatorId: string) {
+  const threadKey = `look:${lookId}`;
+  const inputRef = useRef<TextInput>(null);
+  const query = useComments(lookId);
+  const outbox = useOutbox(
+    threadKey,
+    (request, replyToCommentId) => postComment(lookId, { ...request, replyToCommentId }),
+    query.data,
+  );
+
+  function startReply(comment: QuotedComment) {
+    updateComposerDraft(threadKey, { quote: createQuote(comment) });
+    inputRef.current?.focus();
+  }
+
+  return { threadKey, creatorId, inputRef, query, outbox, startReply };
+}
+
+export type CommentThread = ReturnType<typeof useCommentThread>;

@@ -1,0 +1,28 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { useState } from 'react';
+
+import { useResumeEffect } from './useResumeEffect';
+
+export function useMicrophonePermission() {
+  const [isDenied, setIsDenied] = useState(false);
+
+  async function check(): Promise<boolean> {
+    const { granted } = await getRecordingPermissionsAsync();
+    if (granted) setIsDenied(false);
+    return granted;
+  }
+
+  /** Shows the system prompt, unless the user has refused it for good. */
+  async function request(): Promise<boolean> {
+    const { granted } = await requestRecordingPermissionsAsync();
+    setIsDenied(!granted);
+    return granted;
+  }
+
+  // The user may be returning from Settings.
+  useResumeEffect(() => {
+    if (isDenied) void check();
+  });
+
+  return { isDenied, check, request };
+}

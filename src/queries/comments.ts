@@ -1,0 +1,79 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import { useSocketEvent } from '../hooks/useSocketEvent';
+import { useSocketRoom } from '../hooks/useSocketRoom';
+import { createComment, deleteComment, getCommentPage } from '../services/api/commentsApi';
+import { queryClient, refreshQueries } from '../services/queryClient';
+import { queryKeys } from '../services/queryKeys';
+import { updateCachedLook } from '../stores/lookCache';
+import type { Comment, CreateCommentRequest } from '../types/api.generated';
+import { type PagedData, usePagedQuery } from './usePagedQuery';
+
+// The count has its own entry, because comments can be open for a look that no cache holds.
+function getCountKey(lookId: string) {
+  return [...queryKeys.comments(lookId), 'count'];
+}
+
+function setCommentCount(lookId: string, commentCount: number): void {
+  queryClient.setQueryData(getCountKey(lookId), commentCount);
+  updateCachedLook(lookId, (look) => ({ ...look, commentCount }));
+}
+
+function updateCachedPages(
+  lookId: string,
+  update: (items: Comment[], pageIndex: number) => Comment[],
+): void {
+  queryClient.setQueryData<PagedData<Comment>>(queryKeys.comments(lookId), (data) => {
+    const pages = data?.pages.map((page, index) => ({ ...page, items: update(page.items, index) }));
+    return data && pages && { ...data, pages };
+  });
+}
+
+/** The viewer's own comment arrives twice, as a response and as an event, in either order. */
+function addCachedComment(comment: Comment): void {
+  const { lookId } = comment;
+  const queryKey = queryKeys.comments(lookId);
+  const state = queryClient.getQueryState<PagedData<Comment>>(queryKey);
+  if (state?.data?.pages.some(({ items }) => items.some(({ id }) => id === comment.id))) return;
+
+  const commentCount = queryClient.getQueryData<number>(getCountKey(lookId));
+  if (commentCount !== undefined) setCommentCount(lookId, commentCount + 1);
+  updateCachedPages(lookId, (items, pageIndex) => (pageIndex === 0 ? [comment, ...items] : items));
+  // A request that is in flight would replace the pages with ones that lack the comment.
+  if (!state?.data || state.fetchStatus === 'fetching') void refreshQueries(queryKey);
+}
+
+/** The refetch corrects the count, and the replies that quoted the comment. */
+function removeCachedComment(lookId: string, commentId: string): void {
+  updateCachedPages(lookId, (items) => items.filter(({ id }) => id !== commentId));
+  void refreshQueries(queryKeys.comments(lookId));
+}
+
+/** A look's comments, newest first, kept current through the socket. */
+export function useComments(lookId: string) {
+  useSocketRoom('look', lookId, () => void refreshQueries(queryKeys.comments(lookId)));
+  useSocketEvent('comment:new', (comment) => {
+    if (comment.lookId === lookId) addCachedComment(comment);
+  });
+  useSocketEvent('comment:deleted', (event) => removeCachedComment(event.lookId, event.commentId));
+
+  return usePagedQuery(queryKeys.comments(lookId), async (cursor) => {
+    const page = await getCommentPage(lookId, cursor);
+    setCommentCount(lookId, page.commentCount);
+    return page;
+  });
+}
+
+/** Undefined until `useComments` has loaded a page. */
+export function useCommentCount(lookId: string): number | undefined {
+  return useQuery<number>({ queryKey: getCountKey(lookId), queryFn: skipToken }).data;
+}
+
+export async function postComment(lookId: string, request: CreateCommentRequest): Promise<void> {
+  addCachedComment(await createComment(lookId, request));
+}
+
+export async function removeComment({ id, lookId }: Comment): Promise<void> {
+  await deleteComment(id);
+  removeCachedComment(lookId, id);
+}
