@@ -1,0 +1,104 @@
+import { captureScreen } from '../support/captureScreen';
+import { getCaptionButton, getLookPhoto, getVoteButton } from '../support/feed';
+import { expect, test } from '../support/fixtures';
+import { startTouch } from '../support/touch';
+
+test('feed and shopping', async ({ api, openApp }) => {
+  const page = await openApp(await api.logInDemoUser('mia'));
+  await getLookPhoto(page).waitFor();
+  await captureScreen(page, 'feed-first-use');
+
+  await getVoteButton(page, 'THING').tap();
+  await page.getByRole('button', { name: /^Undo\./ }).tap();
+  await captureScreen(page, 'feed-card');
+
+  const touch = await startTouch(getLookPhoto(page));
+  await touch.moveBy({ x: 130 });
+  await captureScreen(page, 'feed-swiping-right');
+  await touch.moveBy({ x: -240 });
+  await captureScreen(page, 'feed-swiping-left');
+  await touch.moveBy({ x: 110 });
+  await touch.release();
+
+  await page.getByRole('button', { name: /^Shop the look/ }).tap();
+  const productRow = page.getByRole('dialog').getByRole('button', { name: /has a code/ }).first();
+  await productRow.waitFor();
+  await captureScreen(page, 'shop-the-look');
+  await productRow.tap();
+  await page.getByRole('button', { name: 'Copy code' }).tap();
+  await captureScreen(page, 'shop-product');
+
+  await page.reload();
+  await getCaptionButton(page).tap();
+  await getVoteButton(page, 'THING').tap();
+  await captureScreen(page, 'look-detail');
+
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.context().setOffline(true);
+  await getVoteButton(page, 'THING').tap();
+  await expect(page.getByText('Offline. 1 vote will send later.')).toBeVisible();
+  await captureScreen(page, 'feed-offline');
+});
+
+test.describe('without demo data', () => {
+  test.use({ hasDemoData: false });
+
+  test('feed states', async ({ api, openApp }) => {
+    const page = await openApp(await api.createUser('mia_fit'));
+    await page.getByText("You've seen everything new").waitFor();
+    await captureScreen(page, 'feed-empty');
+
+    await page.getByRole('tab', { name: 'Following' }).tap();
+    await page.getByRole('button', { name: 'Find creators' }).waitFor();
+    await captureScreen(page, 'feed-following-empty');
+
+    await page.route('**/feed?*', (route) => route.fulfill({ status: 503 }));
+    await page.getByRole('tab', { name: 'For You' }).tap();
+    await page.getByText("This didn't load").waitFor();
+    await captureScreen(page, 'feed-error');
+
+    await page.route('**/feed?*', () => undefined);
+    await page.getByRole('button', { name: 'Retry' }).tap();
+    await captureScreen(page, 'feed-loading');
+
+    await page.unroute('**/feed?*');
+    await page.reload();
+    await page.getByText("You've seen everything new").waitFor();
+    await page.context().setOffline(true);
+    await page.getByText("You're offline").waitFor();
+    await captureScreen(page, 'feed-offline-empty');
+  });
+
+  test('longest text', async ({ api, server, openApp }) => {
+    const creator = await api.createUser('wardrobe_of_marianne');
+    const look = await api.createLook(creator, {
+      caption: 'Wool, cotton and one very long story about a coat. '.repeat(6).slice(0, 300),
+      tags: [
+        {
+          name: 'Double-breasted water-repellent organic cotton gabardine trench with storm flaps',
+          brand: 'The Northumberland and Westmorland Weatherproof Clothing Co.',
+          priceText: 'from $1,249.99, was $1,899.99',
+          couponCode: 'WINTER-WARDROBE-WEEKEND-2027-X',
+        },
+      ],
+    });
+    await server.runQuery('update looks set thing_count = 912345, nothing_count = 123456, comment_count = 123456');
+    const page = await openApp(await api.createUser('mia_fit'));
+    await getLookPhoto(page).waitFor();
+    await captureScreen(page, 'feed-long-text');
+
+    await page.getByRole('button', { name: /^Tag:/ }).tap();
+    await page.getByRole('dialog').waitFor();
+    await captureScreen(page, 'shop-product-long-text');
+
+    await page.getByRole('button', { name: 'Close' }).tap();
+    await getCaptionButton(page).tap();
+    await getVoteButton(page, 'NOTHING').tap();
+    await captureScreen(page, 'look-detail-long-text');
+
+    await api.sendRequest(creator, 'DELETE', `/looks/${look.id}`);
+    await getVoteButton(page, 'THING').tap();
+    await page.getByText('This look is no longer available').waitFor();
+    await captureScreen(page, 'look-detail-gone');
+  });
+});
