@@ -20,8 +20,8 @@ test('feed and shopping', async ({ api, openApp }) => {
   await touch.moveBy({ x: 110 });
   await touch.release();
 
-  await page.getByRole('button', { name: /^Shop the look/ }).tap();
-  const productRow = page.getByRole('dialog').getByRole('button', { name: /has a code/ }).first();
+  await page.getByRole('button', { name: /^Shop \d/ }).tap();
+  const productRow = page.getByRole('dialog').getByRole('button', { name: /Code$/ }).first();
   await productRow.waitFor();
   await captureScreen(page, 'shop-the-look');
   await productRow.tap();
@@ -82,7 +82,9 @@ test.describe('without demo data', () => {
         },
       ],
     });
-    await server.runQuery('update looks set thing_count = 912345, nothing_count = 123456, comment_count = 123456');
+    await server.runQuery(
+      'update looks set thing_count = 912345, nothing_count = 123456, comment_count = 123456',
+    );
     const page = await openApp(await api.createUser('mia_fit'));
     await getLookPhoto(page).waitFor();
     await captureScreen(page, 'feed-long-text');

@@ -24,6 +24,7 @@ export const textStyles = {
   stamp: { fontFamily: extraBold, fontSize: 32, lineHeight: 40, letterSpacing: 0.5 },
   title: { fontFamily: bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
   heading: { fontFamily: bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
+  price: { fontFamily: medium, fontSize: 18, lineHeight: 24 },
   button: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
   input: { fontFamily: regular, fontSize: 16 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 21 },

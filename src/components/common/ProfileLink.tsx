@@ -8,21 +8,18 @@ import { AppPressable } from './AppPressable';
 type Props = {
   user: UserSummary;
   children: ReactNode;
+  /** Needed only when `children` holds no text. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 };
 
-export function ProfileLink({
-  user,
-  children,
-  accessibilityLabel = `@${user.handle}'s profile`,
-  style,
-}: Props) {
+export function ProfileLink({ user, children, accessibilityLabel, style }: Props) {
   const navigation = useStackNavigation();
 
   return (
     <AppPressable
       aria-label={accessibilityLabel}
+      accessibilityHint="Opens the profile"
       onPress={() => navigation.push('UserProfile', { userId: user.id })}
       style={style}
     >

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: '1.5%',
+    gap: 6,
     paddingHorizontal: spacing.sm,
   },
 });

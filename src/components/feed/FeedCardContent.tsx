@@ -39,13 +39,13 @@ export const FeedCardContent = memo(function FeedCardContent({ serverLook, onVot
         <LookSafetyButton look={look} />
       </View>
       <AppPressable
-        aria-label={`Open look. ${look.caption}`}
+        aria-label={look.caption ? `Open look. ${look.caption}, more` : undefined}
         onPress={() => navigation.push('LookDetail', { lookId: look.id })}
         style={styles.caption}
       >
         {!!look.caption && <ControlText style={styles.captionText}>{look.caption}</ControlText>}
         <ControlText variant="label" color="textSecondary" style={styles.moreText}>
-          {look.caption ? 'more' : 'See this look'}
+          {look.caption ? 'more' : 'Open look'}
         </ControlText>
       </AppPressable>
     </View>

@@ -34,5 +34,6 @@ export function FeedStatus({ isHintVisible }: Props) {
 
 const styles = StyleSheet.create({
   hint: { position: 'absolute', left: -spacing.sm, right: -spacing.sm, pointerEvents: 'none' },
-  pill: { top: spacing.xl },
+  // Just above the Shop button, where it covers no face.
+  pill: { bottom: 150 },
 });

@@ -38,11 +38,7 @@ export function LookDetailHeader({ look, isOwnLook, pendingScoreChange }: Props)
 
   return (
     <ScreenHeader actions={actions}>
-      <ProfileLink
-        user={creator}
-        accessibilityLabel={scoreText && `@${creator.handle}'s profile, ${scoreText}`}
-        style={styles.creator}
-      >
+      <ProfileLink user={creator} style={styles.creator}>
         <Avatar user={creator} size={36} />
         <View style={styles.names}>
           <ControlText variant="bodyStrong">@{creator.handle}</ControlText>

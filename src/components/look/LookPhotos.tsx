@@ -25,6 +25,7 @@ export function LookPhotos({ look, onVote }: Props) {
   const [photoIndex, setPhotoIndex] = useState(0);
   const [areTagsVisible, setAreTagsVisible] = useState(true);
   const photo = look.photos[photoIndex];
+  const hasSeveralPhotos = look.photos.length > 1;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const action = VOTE_ACTIONS.find(({ name }) => name === nativeEvent.actionName);
@@ -43,7 +44,7 @@ export function LookPhotos({ look, onVote }: Props) {
         onPress={() => setAreTagsVisible(!areTagsVisible)}
         style={StyleSheet.absoluteFill}
       />
-      {look.photos.length > 1 && (
+      {hasSeveralPhotos && (
         <PhotoNavigation
           photoCount={look.photos.length}
           photoIndex={photoIndex}
@@ -60,6 +61,7 @@ export function LookPhotos({ look, onVote }: Props) {
             creatorHandle={look.creator.handle}
             container={container}
             hasLabel={tagIndex === 0}
+            hasChevrons={hasSeveralPhotos}
           />
         ))}
     </View>

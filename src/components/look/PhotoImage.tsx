@@ -14,7 +14,7 @@ type Props = Pick<ImageProps, 'style' | 'blurRadius'> & {
 export function PhotoImage({ url, thumbhash, ...props }: Props) {
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={resolveMediaUrl(url)}
       placeholder={thumbhash ? { thumbhash } : undefined}
       placeholderContentFit="cover"

@@ -21,14 +21,19 @@ type Props = {
   creatorHandle: string;
   container: Size;
   hasLabel: boolean;
+  /** Whether photo chevrons sit at the middle of the container's sides. */
+  hasChevrons: boolean;
 };
 
-export function PhotoTag({ tag, photo, creatorHandle, container, hasLabel }: Props) {
+export function PhotoTag({ tag, photo, creatorHandle, container, hasLabel, hasChevrons }: Props) {
   const productSheet = useDisclosure();
   const point = convertPositionToPoint(tag, getPhotoFrame(photo, container));
 
   // A product that is cropped out stays reachable through Shop the look.
   if (!isPointInside(point, container)) return null;
+
+  const isBesideChevron =
+    hasChevrons && Math.abs(point.y - container.height / 2) < sizes.touchTarget;
 
   return (
     <>
@@ -38,6 +43,7 @@ export function PhotoTag({ tag, photo, creatorHandle, container, hasLabel }: Pro
           priceText={tag.priceText}
           point={point}
           container={container}
+          edgeInset={isBesideChevron ? sizes.touchTarget : undefined}
           onPress={productSheet.open}
         />
       )}

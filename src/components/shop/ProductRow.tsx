@@ -6,7 +6,7 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/spacing';
 import { joinDetails } from '../../utils/format';
-import { describeTag, type Product } from '../../utils/products';
+import type { Product } from '../../utils/products';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -25,11 +25,7 @@ export function ProductRow({ product: { tag, photo }, creatorHandle, style }: Pr
 
   return (
     <>
-      <AppPressable
-        aria-label={describeTag(tag)}
-        onPress={productSheet.open}
-        style={[styles.row, style]}
-      >
+      <AppPressable onPress={productSheet.open} style={[styles.row, style]}>
         <ProductThumbnail photo={photo} position={tag} size={64} />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>

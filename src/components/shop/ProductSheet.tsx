@@ -13,6 +13,9 @@ import { Sheet } from '../common/Sheet';
 import { ProductThumbnail } from '../look/ProductThumbnail';
 import { CouponCard } from './CouponCard';
 
+/** A longer name is set in smaller type. */
+const MAX_TITLE_LENGTH = 30;
+
 type Props = {
   tag: ProductTag;
   photo: LookPhoto;
@@ -32,10 +35,10 @@ export function ProductSheet({ tag, photo, creatorHandle, onClose }: Props) {
             {tag.brand}
           </AppText>
         )}
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={tag.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
           {tag.name}
         </AppText>
-        {!!tag.priceText && <AppText variant="heading">{tag.priceText}</AppText>}
+        {!!tag.priceText && <AppText variant="price">{tag.priceText}</AppText>}
       </View>
       <IconButton
         icon={XIcon}

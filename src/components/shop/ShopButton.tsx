@@ -25,7 +25,7 @@ export function ShopButton({ look }: Props) {
   return (
     <>
       <AppPressable
-        aria-label={`Shop the look, ${formatQuantity(products.length, 'product')}`}
+        aria-label={`Shop ${formatQuantity(products.length, 'product')}`}
         onPress={sheet.open}
         style={styles.target}
       >
