@@ -8,6 +8,7 @@ import { useSheetStore } from '../stores/sheetStore';
 import { colors } from '../styles/colors';
 import { navigationRef } from './navigationRef';
 import { StackNavigator } from './StackNavigator';
+import { useMagicLinkNavigation } from './useMagicLinkNavigation';
 
 const THEME = {
   ...DefaultTheme,
@@ -17,6 +18,7 @@ const THEME = {
 export function NavigationRoot() {
   const user = useSessionStore((state) => state.session?.user ?? null);
   const isSheetOpen = useSheetStore((state) => state.sheetIds.length > 0);
+  useMagicLinkNavigation();
 
   return (
     // The key discards every screen and sheet in the render in which the user changes.

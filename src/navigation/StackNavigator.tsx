@@ -8,12 +8,16 @@ import { EditLookScreen } from '../screens/EditLookScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { FollowListScreen } from '../screens/FollowListScreen';
 import { LookDetailScreen } from '../screens/LookDetailScreen';
+import { MagicCodeScreen } from '../screens/MagicCodeScreen';
+import { MagicLinkScreen } from '../screens/MagicLinkScreen';
+import { MagicRequestScreen } from '../screens/MagicRequestScreen';
 import { ModerationScreen } from '../screens/ModerationScreen';
 import { NewLookScreen } from '../screens/NewLookScreen';
 import { NewMessageScreen } from '../screens/NewMessageScreen';
 import { PeopleSearchScreen } from '../screens/PeopleSearchScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { ReceivedCommentsScreen } from '../screens/ReceivedCommentsScreen';
+import { SetPasswordScreen } from '../screens/SetPasswordScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
@@ -87,11 +91,20 @@ export function StackNavigator({ user }: Props) {
           <Stack.Screen name="NewMessage" component={NewMessageScreen} />
           <Stack.Screen name="ReceivedComments" component={ReceivedCommentsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
           <Stack.Screen name="Moderation" component={ModerationScreen} />
         </>
       )}
+      {/* Every stage has these screens. The key closes them when the stage changes. */}
+      <Stack.Group navigationKey={stage}>
+        <Stack.Screen name="MagicRequest" component={MagicRequestScreen} />
+        <Stack.Screen name="MagicCode" component={MagicCodeScreen} />
+        <Stack.Screen name="MagicLink" component={MagicLinkScreen} />
+        <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
+        {user?.status === 'active' && (
+          <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+        )}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

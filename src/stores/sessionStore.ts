@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
-import { getCurrentUser, logOut } from '../services/api/authApi';
+import { deleteCurrentUser, getCurrentUser } from '../services/api/accountApi';
+import { logOut } from '../services/api/authApi';
 import { getAppServices } from '../services/appServices';
 import { startQueryPersistence, stopQueryPersistence } from '../services/queryPersistence';
 import {
@@ -69,13 +70,23 @@ export async function clearSession(): Promise<void> {
   await Promise.all([stopQueryPersistence(), deleteStoredSession()]);
 }
 
+async function deleteDeviceData(userId: string): Promise<void> {
+  await clearSession();
+  await deleteUserStores(userId);
+  await getAppServices().fileStorage.deleteDirectory(userId);
+}
+
 /** Revokes the session and deletes everything that the user stored on this device. */
 export async function signOut(): Promise<void> {
   const userId = getSession()?.user.id;
   if (!userId) return;
   // Signing out must work offline, where deleting the token is all that the device can do.
   void Promise.allSettled([logOut()]);
-  await clearSession();
-  await deleteUserStores(userId);
-  await getAppServices().fileStorage.deleteDirectory(userId);
+  await deleteDeviceData(userId);
+}
+
+/** Takes `userId` because the server closes the socket, which can end the session mid-request. */
+export async function deleteAccount(userId: string): Promise<void> {
+  await deleteCurrentUser();
+  await deleteDeviceData(userId);
 }

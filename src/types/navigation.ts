@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { MagicPurpose, MagicSession } from './api.generated';
+
 export type TabParams = {
   Feed: undefined;
   Leaderboard: undefined;
@@ -15,6 +17,10 @@ export type StackParams = {
   SignUp: undefined;
   ProfileSetup: undefined;
   Suspended: undefined;
+  MagicRequest: { email: string; purpose: MagicPurpose };
+  MagicCode: { email: string; purpose: MagicPurpose };
+  MagicLink: { token: string };
+  SetPassword: Pick<MagicSession, 'isPasswordCleared'>;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   LookDetail: { lookId: string };

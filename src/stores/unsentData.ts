@@ -1,0 +1,12 @@
+import { hasComposerDrafts } from './composerStore';
+import { hasLookDraft } from './lookDraftStore';
+import { useQueueStore } from './queueStore';
+
+/** Names, in the user's words, each kind of data that exists only on this device. */
+export function listUnsentData(): string[] {
+  return [
+    useQueueStore.getState().entries.length > 0 && 'Votes, saves or follows waiting to be sent',
+    hasLookDraft() && 'Your draft look',
+    hasComposerDrafts() && 'Unsent comments or messages',
+  ].filter((description) => description !== false);
+}
