@@ -1,0 +1,60 @@
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../styles/colors';
+import { radii, sizes, spacing } from '../../styles/spacing';
+import { AppTextInput } from '../common/AppTextInput';
+import { IconButton } from '../common/IconButton';
+
+const MAX_QUERY_LENGTH = 100;
+
+type Props = {
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+};
+
+export function SearchField({ value, onChangeText, autoFocus }: Props) {
+  return (
+    <View style={styles.field}>
+      <MagnifyingGlassIcon size={20} color={colors.textSecondary} />
+      <AppTextInput
+        role="searchbox"
+        aria-label="Search people"
+        placeholder="Search by name or @handle"
+        value={value}
+        onChangeText={onChangeText}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon={XCircleIcon}
+          weight="fill"
+          size={20}
+          color="textSecondary"
+          accessibilityLabel="Clear search"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.sm,
+    paddingLeft: 14,
+    borderRadius: radii.round,
+    backgroundColor: colors.surfaceMuted,
+  },
+  input: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+});
