@@ -10,6 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from './src/components/common/ToastHost';
+import { AudioRecorderProvider } from './src/components/voice/AudioRecorderProvider';
 import { NavigationRoot } from './src/navigation/NavigationRoot';
 import { RecoveryScreen } from './src/screens/RecoveryScreen';
 import type { AppServices } from './src/services/appServices';
@@ -47,7 +48,9 @@ export function App({ services }: Props) {
           <QueryClientProvider client={queryClient}>
             <StatusBar style="dark" />
             <ErrorBoundary FallbackComponent={RecoveryScreen}>
-              <NavigationRoot />
+              <AudioRecorderProvider>
+                <NavigationRoot />
+              </AudioRecorderProvider>
             </ErrorBoundary>
             <ToastHost />
           </QueryClientProvider>

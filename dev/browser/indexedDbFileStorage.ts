@@ -51,6 +51,15 @@ export const indexedDbFileStorage: FileStorage = {
     return blob;
   },
 
+  // An audio element cannot send request headers.
+  async createAudioSource({ uri, headers }) {
+    const response = await fetch(uri, { headers });
+    if (!response.ok) {
+      throw new Error(`GET ${uri} returned status ${response.status}`);
+    }
+    return { uri: URL.createObjectURL(await response.blob()) };
+  },
+
   deleteFile,
 
   async deleteDirectory(directoryPath) {

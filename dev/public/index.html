@@ -33,6 +33,11 @@
         outline: none;
       }
 
+      /* A multiline field grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+
       /* A mouse drag on a photo swipes the card instead of dragging the image. */
       img {
         pointer-events: none;

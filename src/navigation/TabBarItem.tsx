@@ -6,8 +6,7 @@ import { AppText } from '../components/common/AppText';
 import { Badge } from '../components/common/Badge';
 import { colors } from '../styles/colors';
 import { spacing } from '../styles/spacing';
-
-const MAX_BADGE_COUNT = 99;
+import { formatBadgeCount } from '../utils/format';
 
 type Props = {
   label: string;
@@ -38,12 +37,7 @@ export function TabBarItem({ label, icon: TabIcon, isSelected, unreadCount = 0, 
       >
         {label}
       </AppText>
-      {unreadCount > 0 && (
-        <Badge
-          label={unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(unreadCount)}
-          style={styles.badge}
-        />
-      )}
+      {unreadCount > 0 && <Badge label={formatBadgeCount(unreadCount)} style={styles.badge} />}
     </AppPressable>
   );
 }

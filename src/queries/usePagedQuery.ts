@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
+  type keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -21,6 +22,7 @@ function flattenPages<Item>(data: PagedData<Item>): Item[] {
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   getPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  options?: { placeholderData: typeof keepPreviousData },
 ): PagedQuery<Item> {
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | undefined>({
     queryKey,
@@ -29,5 +31,6 @@ export function usePagedQuery<Item>(
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
     subscribed: useIsFocused(),
+    ...options,
   });
 }

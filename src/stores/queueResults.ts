@@ -8,6 +8,7 @@ import type { Look, Profile } from '../types/api.generated';
 import { applyActionToLook, applyActionToProfile, type QueuedAction } from '../utils/queuedActions';
 import { excludeRefusedLook, resetFeed } from './feedLoader';
 import { updateCachedLook } from './lookCache';
+import { applyFollowToUserLists } from './userListCache';
 
 const REFUSAL_TITLES: Record<QueuedAction['type'], string> = {
   vote: "A vote didn't go through.",
@@ -16,7 +17,7 @@ const REFUSAL_TITLES: Record<QueuedAction['type'], string> = {
 };
 
 function getAffectedQueryKeys(action: QueuedAction): QueryKey[] {
-  if (action.type === 'follow') return [queryKeys.profiles, queryKeys.userLists];
+  if (action.type === 'follow') return [queryKeys.profiles];
   const lookKeys = [queryKeys.look(action.lookId), queryKeys.lookLists, queryKeys.collections];
   return action.type === 'vote' ? [...lookKeys, queryKeys.profiles] : lookKeys;
 }
@@ -40,6 +41,8 @@ function updateCreatorScore(look: Look, action: QueuedAction): void {
 export function handleAcceptedAction(action: QueuedAction): void {
   if (action.type === 'follow') {
     updateCachedProfile(action.userId, (profile) => applyActionToProfile(profile, action));
+    // The lists are not refetched, so that no row moves or vanishes under the finger.
+    applyFollowToUserLists(action.userId, action.isFollowing);
     resetFeed('following');
   } else {
     const detailLook = queryClient.getQueryData<Look>(queryKeys.look(action.lookId));
@@ -51,6 +54,7 @@ export function handleAcceptedAction(action: QueuedAction): void {
 
 export function handleRefusedAction(action: QueuedAction, error: unknown): void {
   if (action.type === 'vote') excludeRefusedLook(action.lookId);
+  if (action.type === 'follow') void refreshQueries(queryKeys.userLists);
   showErrorToast(`${REFUSAL_TITLES[action.type]} ${getErrorMessage(error)}`);
   void refreshQueries(...getAffectedQueryKeys(action));
 }

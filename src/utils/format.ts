@@ -3,12 +3,19 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { minutesInDay, minutesInHour, secondsInMinute } from 'date-fns/constants';
 
+const MAX_BADGE_COUNT = 99;
+
 /** Returns "1,284", "12.4K", "124K" or "1.2M". Hermes on iOS has no compact notation. */
 export function formatCount(count: number): string {
   if (count < 10_000) return count.toLocaleString('en-US');
   if (count < 100_000) return `${Math.floor(count / 100) / 10}K`;
   if (count < 1_000_000) return `${Math.floor(count / 1_000)}K`;
   return `${Math.floor(count / 100_000) / 10}M`;
+}
+
+/** Returns "7" or "99+". */
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
 /** Returns "1 look" or "24 looks". */

@@ -21,6 +21,8 @@ export const memoryFileStorage: FileStorage = {
     return new Blob([sourceUri]);
   },
 
+  createAudioSource: async (request) => request,
+
   async deleteFile(path) {
     storedFiles.delete(path);
   },

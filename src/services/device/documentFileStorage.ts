@@ -25,6 +25,9 @@ export const documentFileStorage: FileStorage = {
     return Promise.resolve({ uri, name, type: 'application/octet-stream' });
   },
 
+  // The native players send the headers and stream the file.
+  createAudioSource: (request) => Promise.resolve(request),
+
   deleteFile: (path) => deleteIfExists(new File(Paths.document, path)),
   deleteDirectory: (path) => deleteIfExists(new Directory(Paths.document, path)),
 };

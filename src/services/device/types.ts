@@ -7,6 +7,8 @@ export type TokenStorage = {
 /** A value that FormData accepts as a file. */
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
+export type AudioRequest = { uri: string; headers?: Record<string, string> };
+
 /**
  * Holds draft photos and voice clips. Paths are relative, because the absolute location of the
  * document directory changes when iOS updates the app.
@@ -16,6 +18,8 @@ export type FileStorage = {
   /** Resolves to null when no file exists at `path`. */
   getFileUri(path: string): Promise<string | null>;
   createUploadPart(path: string): Promise<UploadPart>;
+  /** Returns what the audio player loads for a remote file that needs request headers. */
+  createAudioSource(request: AudioRequest): Promise<AudioRequest>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
 };
