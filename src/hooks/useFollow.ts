@@ -12,7 +12,7 @@ export function useFollow(user: ListedUser) {
 
   function toggleFollow() {
     enqueueAction({ type: 'follow', userId: user.id, isFollowing: !isFollowing });
-    if (!isFollowing) void requestNotificationPermission();
+    if (!isFollowing) requestNotificationPermission();
   }
 
   return { isFollowing, toggleFollow };

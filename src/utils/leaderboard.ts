@@ -3,7 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isBefore } from 'date-fns/isBefore';
 
-import type { Leaderboard, LeaderboardEntry } from '../types/api.generated';
+import type { Leaderboard } from '../types/api.generated';
 
 /** A board that was stored on the device last week must not be shown as this week's. */
 export function discardExpiredBoard(board: Leaderboard, now: Date): Leaderboard {
@@ -25,8 +25,4 @@ export function formatResetTime(resetsAt: string, now: Date): string {
 export function formatUpdateTime(computedAt: string, now: Date): string {
   if (differenceInMinutes(now, computedAt) < 1) return 'Updated just now';
   return `Updated ${formatDistanceStrict(computedAt, now, { addSuffix: true })}`;
-}
-
-export function getEntryLabel({ rank, user, score }: LeaderboardEntry): string {
-  return `Rank ${rank}, @${user.handle}, THING score ${score}`;
 }

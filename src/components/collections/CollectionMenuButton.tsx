@@ -4,8 +4,8 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { removeCollection } from '../../queries/collections';
 import { showSuccessToast } from '../../services/toast';
+import { removeCollection } from '../../stores/collections';
 import type { Collection } from '../../types/api.generated';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';

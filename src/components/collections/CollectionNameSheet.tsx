@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-import { useCollectionNameMutation } from '../../queries/collections';
-import { ApiError } from '../../services/api/apiError';
-import { getErrorMessage } from '../../services/api/errorMessages';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { addCollection, changeCollectionName } from '../../stores/collections';
 import type { Collection } from '../../types/api.generated';
 import { collectionFormSchema, MAX_COLLECTION_NAME_LENGTH } from '../../utils/collections';
 import { Button } from '../common/Button';
+import { ErrorText } from '../common/ErrorText';
 import { FormTextField } from '../common/FormTextField';
 import { Sheet } from '../common/Sheet';
 
@@ -18,24 +18,22 @@ type Props = {
 };
 
 export function CollectionNameSheet({ collection, onSaved, onClose }: Props) {
-  const mutation = useCollectionNameMutation(collection);
   const form = useForm({
     resolver: zodResolver(collectionFormSchema),
     defaultValues: { name: collection?.name ?? '' },
   });
 
-  const handleSubmit = form.handleSubmit(({ name }) => {
-    if (mutation.isPending) return;
-    mutation.mutate(name, {
-      onSuccess: (savedCollection) => {
-        onSaved?.(savedCollection);
-        onClose();
-      },
-      onError: (error) => {
-        const fieldMessage = error instanceof ApiError ? error.fields.name : undefined;
-        form.setError('name', { message: fieldMessage ?? getErrorMessage(error) });
-      },
-    });
+  async function saveName({ name }: { name: string }) {
+    const savedCollection = collection
+      ? await changeCollectionName(collection.id, name)
+      : await addCollection(name);
+    onSaved?.(savedCollection);
+    onClose();
+  }
+
+  const { submit, isPending, errorMessage } = useFormSubmission(form, saveName, {
+    collection_name_taken: 'name',
+    invalid_input: 'name',
   });
 
   return (
@@ -49,13 +47,10 @@ export function CollectionNameSheet({ collection, onSaved, onClose }: Props) {
         maxCharacterCount={MAX_COLLECTION_NAME_LENGTH}
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={() => void handleSubmit()}
+        onSubmitEditing={submit}
       />
-      <Button
-        label={collection ? 'Rename' : 'Create'}
-        isLoading={mutation.isPending}
-        onPress={() => void handleSubmit()}
-      />
+      {!!errorMessage && <ErrorText message={errorMessage} />}
+      <Button label={collection ? 'Rename' : 'Create'} isLoading={isPending} onPress={submit} />
     </Sheet>
   );
 }

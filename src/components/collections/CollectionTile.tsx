@@ -16,16 +16,14 @@ type Props = {
 };
 
 export function CollectionTile({ name, preview, emptyIcon, onPress }: Props) {
-  const countText = formatLookCount(preview.lookCount);
-
   return (
-    <AppPressable aria-label={`${name}, ${countText}`} onPress={onPress} style={gridStyles.cell}>
+    <AppPressable onPress={onPress} style={gridStyles.cell}>
       <CoverMosaic photos={preview.coverPhotos} emptyIcon={emptyIcon} />
       <ControlText variant="bodyStrong" style={styles.name}>
         {name}
       </ControlText>
       <ControlText variant="caption" color="textSecondary">
-        {countText}
+        {formatLookCount(preview.lookCount)}
       </ControlText>
     </AppPressable>
   );

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/spacing';
 import type { CoverPhoto } from '../../types/api.generated';
-import { joinDetails } from '../../utils/format';
 import { AppPressable } from '../common/AppPressable';
 import { ControlText } from '../common/ControlText';
 import { SelectionMark } from '../common/SelectionMark';
@@ -30,7 +29,6 @@ export function SavePickerRow({ label, detail, photo, icon: RowIcon, isSelected,
     <AppPressable
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={joinDetails(label, detail)}
       onPress={onPress}
       style={styles.row}
     >

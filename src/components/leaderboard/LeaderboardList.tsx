@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../styles/spacing';
 import type { Leaderboard, LeaderboardEntry, ScorePeriod } from '../../types/api.generated';
-import { formatUpdateTime, getEntryLabel } from '../../utils/leaderboard';
+import { formatUpdateTime } from '../../utils/leaderboard';
 import { BrowseLooksButton } from '../collections/BrowseLooksButton';
 import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
@@ -18,7 +18,7 @@ const EMPTY_TITLES = { weekly: 'No votes yet this week', alltime: 'No votes yet'
 
 function renderEntry({ item: entry }: { item: LeaderboardEntry }) {
   return (
-    <ProfileLink user={entry.user} accessibilityLabel={getEntryLabel(entry)} style={styles.row}>
+    <ProfileLink user={entry.user} style={styles.row}>
       <RankSummary {...entry} name={`@${entry.user.handle}`} />
     </ProfileLink>
   );

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/spacing';
 import type { LeaderboardEntry } from '../../types/api.generated';
-import { getEntryLabel } from '../../utils/leaderboard';
 import { Avatar } from '../common/Avatar';
 import { ControlText } from '../common/ControlText';
 import { ProfileLink } from '../common/ProfileLink';
@@ -36,7 +35,7 @@ export function PodiumColumn({ entry }: Props) {
   const minHeight = STEP_HEIGHT_BY_RANK[rank] ?? MIN_STEP_HEIGHT;
 
   return (
-    <ProfileLink user={user} accessibilityLabel={getEntryLabel(entry)} style={styles.column}>
+    <ProfileLink user={user} style={styles.column}>
       {isWinner && <CrownSimpleIcon size={22} weight="fill" color={colors.accentStrong} />}
       <View style={[styles.ring, isWinner && styles.winnerRing]}>
         <Avatar user={user} size={isWinner ? 80 : 64} />

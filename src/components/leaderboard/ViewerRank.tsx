@@ -4,7 +4,6 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/spacing';
 import type { LeaderboardEntry } from '../../types/api.generated';
-import { getEntryLabel } from '../../utils/leaderboard';
 import { AppPressable } from '../common/AppPressable';
 import { RankSummary } from './RankSummary';
 
@@ -17,11 +16,7 @@ export function ViewerRank({ entry, onPress }: Props) {
   const user = useCurrentUser();
 
   return (
-    <AppPressable
-      aria-label={`You: ${entry ? getEntryLabel(entry) : 'Unranked'}`}
-      onPress={onPress}
-      style={styles.bar}
-    >
+    <AppPressable accessibilityHint="Opens your profile" onPress={onPress} style={styles.bar}>
       <RankSummary
         rank={entry?.rank}
         user={user}

@@ -14,21 +14,14 @@ type Props = {
   trailing?: ReactNode;
   /** Defaults to opening the user's profile. */
   onPress?: () => void;
-  accessibilityLabel?: string;
 };
 
-export function UserRow({
-  user,
-  trailing,
-  onPress,
-  accessibilityLabel = `@${user.handle}, ${user.displayName}`,
-}: Props) {
+export function UserRow({ user, trailing, onPress }: Props) {
   const navigation = useStackNavigation();
 
   return (
     <View style={styles.row}>
       <AppPressable
-        aria-label={accessibilityLabel}
         onPress={onPress ?? (() => navigation.push('UserProfile', { userId: user.id }))}
         style={styles.user}
       >

@@ -45,7 +45,6 @@ export function ProfileStats({ profile }: Props) {
         {FOLLOW_TILES.map(({ relation, label, countField }) => (
           <AppPressable
             key={relation}
-            aria-label={`${profile[countField]} ${label}`}
             disabled={profile.isBlocked}
             onPress={() => navigation.push('FollowList', { userId: profile.id, relation })}
             style={styles.tile}

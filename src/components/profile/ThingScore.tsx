@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type ColorName, colors } from '../../styles/colors';
 import { spacing } from '../../styles/spacing';
 import { textStyles, type TextVariant } from '../../styles/typography';
-import { formatCount } from '../../utils/format';
+import { formatCount, formatQuantity } from '../../utils/format';
 import { ControlText } from '../common/ControlText';
 
 type Props = {
@@ -15,7 +15,7 @@ type Props = {
 
 export function ThingScore({ score, variant, color = 'text' }: Props) {
   return (
-    <View style={styles.score}>
+    <View role="img" aria-label={formatQuantity(score, 'THING')} style={styles.score}>
       <StarFourIcon size={textStyles[variant].fontSize} weight="fill" color={colors[color]} />
       <ControlText variant={variant} color={color}>
         {formatCount(score)}
