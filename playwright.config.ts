@@ -35,7 +35,12 @@ export default defineConfig<AppOptions>({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--font-render-hinting=none',
+        '--disable-gpu',
+        '--disable-quic',
+      ],
     },
   },
 });

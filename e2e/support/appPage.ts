@@ -3,6 +3,7 @@ import type { Browser, Page } from '@playwright/test';
 import { TOKEN_STORAGE_KEY } from '../../dev/browser/localTokenStorage';
 import type { PreviewOptions } from '../../dev/browser/previewOptions';
 import type { TestUser } from './apiClient';
+import { getCdpSession } from './cdpSession';
 
 // The AsyncStorage key of src/services/sessionStorage.ts, a module that cannot load in Node.
 const USER_STORAGE_KEY = 'sessionUser';
@@ -35,7 +36,7 @@ export async function createAppPage(browser: Browser, options: PageOptions): Pro
   await context.addInitScript(`window.previewOptions = ${JSON.stringify(previewOptions)}`);
 
   const page = await context.newPage();
-  const session = await context.newCDPSession(page);
+  const session = await getCdpSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
   return page;
 }

@@ -1,5 +1,7 @@
 import type { Locator } from '@playwright/test';
 
+import { getCdpSession } from './cdpSession';
+
 const MOVE_COUNT = 10;
 const SWIPE_WIDTH_FRACTION = 0.45;
 
@@ -11,7 +13,7 @@ export async function startTouch(target: Locator) {
   if (!box) {
     throw new Error(`Cannot touch ${target}: it is not visible`);
   }
-  const session = await target.page().context().newCDPSession(target.page());
+  const session = await getCdpSession(target.page());
   const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] });
 
