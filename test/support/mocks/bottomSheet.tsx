@@ -3,8 +3,9 @@ import { Component, type PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 
 const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+const { Portal, PortalProvider } = jest.requireActual('@gorhom/portal');
 
-/** Unlike the library's mock, renders only while presented, with every slot, and calls onDismiss. */
+/** Unlike the library's mock, renders only while presented, in a portal, and calls onDismiss. */
 class BottomSheetModal extends Component<BottomSheetModalProps & PropsWithChildren> {
   state = { isPresented: false };
 
@@ -27,12 +28,16 @@ class BottomSheetModal extends Component<BottomSheetModalProps & PropsWithChildr
     const { animatedIndex, animatedPosition } = libraryMock.useBottomSheet();
 
     return (
-      <View testID="bottom-sheet">
-        {Backdrop && <Backdrop animatedIndex={animatedIndex} animatedPosition={animatedPosition} />}
-        {Handle && <Handle animatedIndex={animatedIndex} animatedPosition={animatedPosition} />}
-        {this.props.children}
-        {Footer && <Footer animatedFooterPosition={animatedPosition} />}
-      </View>
+      <Portal>
+        <View testID="bottom-sheet">
+          {Backdrop && (
+            <Backdrop animatedIndex={animatedIndex} animatedPosition={animatedPosition} />
+          )}
+          {Handle && <Handle animatedIndex={animatedIndex} animatedPosition={animatedPosition} />}
+          {this.props.children}
+          {Footer && <Footer animatedFooterPosition={animatedPosition} />}
+        </View>
+      </Portal>
     );
   }
 }
@@ -40,6 +45,7 @@ class BottomSheetModal extends Component<BottomSheetModalProps & PropsWithChildr
 jest.doMock('@gorhom/bottom-sheet', () => ({
   ...libraryMock,
   BottomSheetModal,
+  BottomSheetModalProvider: PortalProvider,
   BottomSheetFooter: libraryMock.BottomSheetView,
   useBottomSheetScrollableCreator: () => ScrollView,
 }));
