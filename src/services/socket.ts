@@ -7,17 +7,18 @@ import { getAppServices } from './appServices';
 const INITIAL_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 10_000;
 
-let appSocket: Socket<ServerEvents, ClientEvents> | undefined;
+const socketsByApiUrl: Record<string, Socket<ServerEvents, ClientEvents>> = {};
 
-/** The app's only socket. Listeners can be added before it connects, and outlive reconnections. */
+/** The shared socket. Listeners can be added before it connects, and outlive reconnections. */
 export function getSocket() {
-  // The built-in reconnection stops after a refused handshake, which a database outage also causes.
-  appSocket ??= io(getAppServices().apiUrl, {
+  const { apiUrl } = getAppServices();
+  socketsByApiUrl[apiUrl] ??= io(apiUrl, {
     transports: ['websocket'],
     autoConnect: false,
+    // The built-in reconnection stops after a refused handshake, which a database outage causes too.
     reconnection: false,
   });
-  return appSocket;
+  return socketsByApiUrl[apiUrl];
 }
 
 /** Exponential backoff with jitter, so that clients do not return all at once after an outage. */
