@@ -40,7 +40,7 @@ export function SuspendedScreen({ navigation }: ScreenProps<'Suspended'>) {
           icon={ProhibitIcon}
           title="Your account is suspended"
           titleVariant="title"
-          message="A moderator found that it broke the rules. Your profile and looks are hidden, and you can't vote, post or message."
+          message="A moderator found a breach of the rules. Your profile is hidden, and you can't vote, post or message."
         >
           <Button
             label="Community rules"

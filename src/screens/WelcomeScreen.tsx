@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginTop: spacing.sm,
   },
-  introduction: { maxWidth: 300, alignSelf: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  introduction: { maxWidth: 300, alignSelf: 'center', gap: spacing.sm, marginBottom: spacing.md },
 });

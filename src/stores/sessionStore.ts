@@ -21,6 +21,9 @@ type SessionState = {
 
 export const useSessionStore = create<SessionState>(() => ({ isRestored: false, session: null }));
 
+/** Increases with each refresh and update, so that a late response cannot restore an older user. */
+let userRevision = 0;
+
 export function getSession(): Session | null {
   return useSessionStore.getState().session;
 }
@@ -53,14 +56,18 @@ export async function startSession(session: Session): Promise<void> {
 export async function updateSessionUser(user: CurrentUser): Promise<void> {
   const session = getSession();
   if (session?.user.id !== user.id) return;
+  userRevision += 1;
   useSessionStore.setState({ session: { ...session, user } });
   await storeUser(user);
 }
 
 /** Picks up a changed role or status. When the request fails, the stored user stays in effect. */
 export async function refreshSessionUser(): Promise<void> {
+  const revision = ++userRevision;
   const [result] = await Promise.allSettled([getCurrentUser()]);
-  if (result.status === 'fulfilled') await updateSessionUser(result.value);
+  if (result.status === 'fulfilled' && revision === userRevision) {
+    await updateSessionUser(result.value);
+  }
 }
 
 /** Ends the session on this device, and keeps the user's queue and drafts for their next sign-in. */
