@@ -13,6 +13,7 @@ const USER_ID_COLUMNS: UserIdColumn[] = [
   ['comments', 'authorId'],
   ['receivedComments', 'recipientId'],
   ['messages', 'senderId'],
+  ['inboxEntries', 'userId'],
   ['votes', 'userId'],
   ['tagEvents', 'userId'],
   ['collections', 'ownerId'],

@@ -2,11 +2,12 @@ import type { CoreContext } from '../context.js';
 import type { Database } from '../database/connection.js';
 import { ApiError, NotFoundError } from '../http/errors.js';
 import { getPage, type PageQuery } from '../http/pagination.js';
+import { getUserRoom } from '../realtime/rooms.js';
 import { lockUsers } from '../users/queries.js';
 import { userSummaryColumns } from '../users/selections.js';
 
 /** Also succeeds when the other user blocked first, so that this block outlasts theirs. */
-export async function blockUser({ db }: CoreContext, blockerId: string, blockedId: string) {
+export async function blockUser({ db, io }: CoreContext, blockerId: string, blockedId: string) {
   if (blockerId === blockedId) {
     throw new ApiError(403, 'forbidden', `User ${blockerId} cannot block their own account`);
   }
@@ -32,6 +33,8 @@ export async function blockUser({ db }: CoreContext, blockerId: string, blockedI
       .where('followeeId', 'in', userIds)
       .execute();
   });
+  io.to(getUserRoom(blockerId)).emit('user:unavailable', { userId: blockedId });
+  io.to(getUserRoom(blockedId)).emit('user:unavailable', { userId: blockerId });
 }
 
 export async function unblockUser(db: Database, blockerId: string, blockedId: string) {
