@@ -26,7 +26,15 @@ export function useReportGroups(state: ReportGroupState) {
   );
 }
 
+export function refreshModeration(): Promise<void> {
+  return refreshQueries(queryKeys.moderation);
+}
+
 /** Refreshes the lists after a refusal too, since another moderator may have acted first. */
 export async function moderateTarget(request: ModerationActionRequest): Promise<void> {
-  await createModerationAction(request).finally(() => refreshQueries(queryKeys.moderation));
+  try {
+    await createModerationAction(request);
+  } finally {
+    await refreshModeration();
+  }
 }

@@ -1,3 +1,38 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipTabs } from '../components/common/ChipTabs';
+import { OfflinePill } from '../components/common/OfflinePill';
+import { Screen } from '../components/common/Screen';
+import { ScreenHeader } from '../components/common/ScreenHeader';
+import { ReportGroupList } from '../components/moderation/ReportGroupList';
+import { useBottomPadding } from '../hooks/useBottomPadding';
+import { useOpenReportCount } from '../queries/moderation';
+import { spacing } from '../styles/spacing';
+import type { ReportGroupState } from '../types/api.generated';
+import { formatBadgeCount } from '../utils/format';
+
 export function ModerationScreen() {
-  return null;
+  const [state, setState] = useState<ReportGroupState>('open');
+  const openCount = useOpenReportCount();
+  const bottom = useBottomPadding();
+  const tabs = [
+    { value: 'open', label: openCount > 0 ? `Open ${formatBadgeCount(openCount)}` : 'Open' },
+    { value: 'resolved', label: 'Resolved' },
+  ] as const;
+
+  return (
+    <Screen>
+      <ScreenHeader title="Moderation" />
+      <View style={styles.tabs}>
+        <ChipTabs options={tabs} value={state} onChange={setState} />
+      </View>
+      <ReportGroupList key={state} state={state} />
+      <OfflinePill style={{ bottom }} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,47 @@
+import { Fragment } from 'react';
+
+import type { ReportGroup } from '../../types/api.generated';
+import { getAuthorLabel, getGroupTitle } from '../../utils/moderationLabels';
+import { AppText } from '../common/AppText';
+import { MenuGroup } from '../common/MenuGroup';
+import { Sheet } from '../common/Sheet';
+import { Evidence } from './Evidence';
+import { ReportRow } from './ReportRow';
+
+type Props = {
+  group: ReportGroup;
+  onClose: () => void;
+};
+
+function renderSectionTitle(title: string) {
+  return (
+    <AppText role="heading" variant="captionStrong" color="textSecondary">
+      {title}
+    </AppText>
+  );
+}
+
+export function ReportDetailSheet({ group, onClose }: Props) {
+  const { reports, reportCount } = group;
+
+  return (
+    <Sheet title={getGroupTitle(group)} onClose={onClose}>
+      {renderSectionTitle(`From ${getAuthorLabel(group)}, as reported`)}
+      <Evidence preview={group.preview} />
+      {group.earlierPreviews.map((preview, versionIndex) => (
+        <Fragment key={versionIndex}>
+          {renderSectionTitle('Earlier version')}
+          <Evidence preview={preview} />
+        </Fragment>
+      ))}
+      {renderSectionTitle(
+        reportCount > reports.length ? `Newest ${reports.length} reports` : 'Reports',
+      )}
+      <MenuGroup>
+        {reports.map((report) => (
+          <ReportRow key={report.id} report={report} />
+        ))}
+      </MenuGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles/spacing';
+import type { Report } from '../../types/api.generated';
+import { formatRelativeTime, joinDetails } from '../../utils/format';
+import { REASON_LABELS } from '../../utils/reportLabels';
+import { AppText } from '../common/AppText';
+
+type Props = {
+  report: Report;
+};
+
+export function ReportRow({ report }: Props) {
+  return (
+    <View style={styles.row}>
+      <AppText variant="label">{REASON_LABELS[report.reason]}</AppText>
+      {!!report.note && <AppText selectable>“{report.note}”</AppText>}
+      <AppText variant="caption" color="textSecondary">
+        {joinDetails(`@${report.reporter.handle}`, formatRelativeTime(report.createdAt))}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingVertical: spacing.md },
+});
