@@ -9,6 +9,7 @@ import type { AppContext, CoreContext, Services } from './context.js';
 import { connectDatabase } from './database/connection.js';
 import { createRateLimits } from './http/rateLimits.js';
 import { createMediaStorage } from './media/storage.js';
+import { createAdapterPool } from './realtime/adapterPool.js';
 import { acceptConnections, createRealtimeServer } from './realtime/server.js';
 
 type ServerOptions = {
@@ -22,7 +23,8 @@ type ServerOptions = {
 export async function createServer({ config, logger, createServices, middleware }: ServerOptions) {
   const mediaStorage = await createMediaStorage(config.mediaDirectory);
   const { pool, db } = connectDatabase(config.databaseUrl, logger);
-  const io = createRealtimeServer(pool, logger);
+  const adapterPool = createAdapterPool(config.databaseUrl, logger);
+  const io = createRealtimeServer(adapterPool, logger);
   const rateLimits = createRateLimits(pool);
   const coreContext = { config, logger, pool, db, io, mediaStorage, rateLimits };
   const context: AppContext = { ...coreContext, ...createServices(coreContext) };
@@ -40,7 +42,7 @@ export async function createServer({ config, logger, createServices, middleware 
       return (httpServer.address() as AddressInfo).port;
     },
 
-    /** Closes the sockets, waits for requests in flight, then closes the pool. */
+    /** Closes the sockets, waits for requests in flight, then closes the pools. */
     async close() {
       // Otherwise a client that keeps sending on an open connection would delay the shutdown.
       httpServer.keepAliveTimeout = 1;
@@ -48,7 +50,7 @@ export async function createServer({ config, logger, createServices, middleware 
         response.setHeader('Connection', 'close'),
       );
       await io.close();
-      await pool.end();
+      await Promise.all([pool.end(), adapterPool.end()]);
     },
   };
 }

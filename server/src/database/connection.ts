@@ -8,11 +8,13 @@ export type Database = Kysely<DB>;
 
 export type DatabaseConnection = { pool: pg.Pool; db: Database };
 
+const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseConnection {
+export function createPool(databaseUrl: string, logger: Logger, maxConnectionCount: number) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // JIT compilation takes far longer than any query of this server runs.
     options: '-c jit=off',
@@ -23,7 +25,11 @@ export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseCo
   pool.on('connect', (client) => {
     client.on('error', (error) => logger.warn(error, 'Database connection lost'));
   });
+  return pool;
+}
 
+export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseConnection {
+  const pool = createPool(databaseUrl, logger, MAX_CONNECTION_COUNT);
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],

@@ -70,6 +70,13 @@ describe('when database connections are cut', () => {
     }, 15_000);
   });
 
+  it('still shuts down cleanly', async () => {
+    proxy.startOutage();
+    await client.get('/health').expect(503);
+
+    expect(await server.stop('SIGTERM')).toBe(0);
+  });
+
   it('runs jobs again after recovery', async () => {
     const [lookId] = await insertLookRows(user, 1, { feedScore: 0 });
     await simulateOutage();
