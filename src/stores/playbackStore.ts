@@ -4,9 +4,11 @@ import { create } from 'zustand';
 
 import { navigationRef } from '../navigation/navigationRef';
 import { resolveMediaUrl } from '../services/api/apiClient';
+import { getAppServices } from '../services/appServices';
 import { setPlaybackMode } from '../services/audio/audioMode';
 import { showErrorToast } from '../services/toast';
-import { getSession, useSessionStore } from './sessionStore';
+import { getProtectedMediaSource } from './protectedMedia';
+import { useSessionStore } from './sessionStore';
 import { useSheetStore } from './sheetStore';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -78,9 +80,8 @@ function handlePlayerStatus(playerStatus: AudioStatus): void {
 }
 
 async function getAudioSource({ audioUrl, isProtected }: ClipSource) {
-  const uri = resolveMediaUrl(audioUrl);
-  if (!isProtected) return { uri };
-  return { uri, headers: { Authorization: `Bearer ${getSession()?.token}` } };
+  if (!isProtected) return { uri: resolveMediaUrl(audioUrl) };
+  return getAppServices().fileStorage.createAudioSource(getProtectedMediaSource(audioUrl));
 }
 
 /** Replaces the loaded clip. It plays on while scrolled away, until a screen or sheet changes. */

@@ -10,7 +10,8 @@ import {
 } from '../support/comments.js';
 import { createTestLook, getLook, hideLook } from '../support/looks.js';
 import { uploadTestVoiceClip } from '../support/media.js';
-import { api, context } from '../support/server.js';
+import { consumeRateLimit } from '../support/rateLimits.js';
+import { api } from '../support/server.js';
 import { insertBlock } from '../support/users.js';
 
 describe('POST /looks/:id/comments', () => {
@@ -82,9 +83,7 @@ describe('POST /looks/:id/comments', () => {
   it('refuses the 61st comment in a minute, but still answers a retry', async () => {
     const { author, lookId } = await createCommentThread();
     const comment = await createTestComment(author, lookId);
-    await Promise.all(
-      Array.from({ length: 59 }, () => context.rateLimits.commentsAndMessages.consume(author.id)),
-    );
+    await consumeRateLimit('commentsAndMessages', author.id, 59);
 
     expectError(await sendComment(author, lookId), 429, 'rate_limited');
     expect(await createTestComment(author, lookId, { id: comment.id })).toEqual(comment);

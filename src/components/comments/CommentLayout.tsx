@@ -28,7 +28,11 @@ type Props = {
 export function CommentLayout({ author, isCreator, createdAt, quote, actions, children }: Props) {
   return (
     <View role="article" style={styles.row}>
-      <ProfileLink user={author} style={styles.avatar}>
+      <ProfileLink
+        user={author}
+        accessibilityLabel={`@${author.handle}'s profile`}
+        style={styles.avatar}
+      >
         <Avatar user={author} size={COMMENT_AVATAR_SIZE} />
       </ProfileLink>
       <View style={styles.content}>

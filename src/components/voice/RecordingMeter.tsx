@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -15,6 +16,8 @@ type Props = {
 
 /** Covers its parent with the timer and the most recent levels, newest on the right. */
 export function RecordingMeter({ progress: { durationSec, levels }, isMicrophoneOn }: Props) {
+  // Auto-lock can be as short as 30 s, and would end a recording that was started with a tap.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const [size, handleLayout] = useLayoutSize();
   const barCount = getBarCount(size?.width ?? 0);
   const recentLevels = Array.from(
