@@ -11,7 +11,11 @@ jest.doMock('expo-constants', () => {
   return {
     ...expoConstants,
     __esModule: true,
-    default: { ...expoConstants.default, expoConfig: { scheme: 'swingtag' }, executionEnvironment: 'bare' },
+    default: {
+      ...expoConstants.default,
+      expoConfig: { scheme: 'swingtag' },
+      executionEnvironment: 'bare',
+    },
   };
 });
 
