@@ -5,7 +5,6 @@ import {
   openSettings,
   pickAvatar,
   readMagicEmail,
-  requestMagicEmail,
   submitCredentials,
   tapButton,
 } from '../support/accounts';

@@ -37,7 +37,7 @@ export type StackParams = {
 
   Conversation: { conversationId: string };
   NewMessage: undefined;
-  ReceivedComments: undefined;
+  ReceivedComments: { commentId: string } | undefined;
 
   Settings: undefined;
   CommunityRules: undefined;
