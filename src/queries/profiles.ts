@@ -1,3 +1,5 @@
+import { keepPreviousData } from '@tanstack/react-query';
+
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { usePendingActions } from '../hooks/usePendingActions';
 import {
@@ -39,5 +41,7 @@ export function useFollowList(userId: string, relation: FollowRelation) {
 
 /** An empty `query` returns suggested creators. */
 export function useUserSearch(query: string) {
-  return usePagedQuery(queryKeys.userSearch(query), () => searchUsers(query));
+  return usePagedQuery(queryKeys.userSearch(query), () => searchUsers(query), {
+    placeholderData: keepPreviousData,
+  });
 }

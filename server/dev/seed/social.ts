@@ -4,7 +4,7 @@ import { followUser } from '../../src/follows/service.js';
 import type { SeedStep } from './types.js';
 
 const FOLLOWEES_BY_HANDLE = {
-  mia_fit: ['amara_wears', 'ruth_in_colour', 'noor_styles', 'kai_layers'],
+  mia_fit: ['lena_edit', 'amara_wears', 'ruth_in_colour', 'kai_layers'],
   lena_edit: ['mia_fit', 'amara_wears', 'sofia_sol'],
   amara_wears: ['mia_fit', 'lena_edit', 'ruth_in_colour'],
   sofia_sol: ['mia_fit', 'lena_edit'],
@@ -14,11 +14,11 @@ const FOLLOWEES_BY_HANDLE = {
 };
 
 const COLLECTIONS = [
-  { owner: 'mia_fit', name: 'Saved', looks: ['double-denim', 'leather-jacket', 'cobalt-coat'] },
+  { owner: 'mia_fit', name: 'Saved', looks: ['double-denim', 'chore-jacket', 'lilac-puffer'] },
   {
     owner: 'mia_fit',
     name: 'Work',
-    looks: ['flat-lay-checked-blazer', 'checked-blazer', 'red-suit'],
+    looks: ['flat-lay-checked-blazer', 'flat-lay-camel-trench', 'checked-blazer'],
   },
   {
     owner: 'mia_fit',

@@ -22,7 +22,7 @@ export function CoverMosaic({ photos, emptyIcon: EmptyIcon }: Props) {
 
   if (!mainPhoto) {
     return (
-      <View style={[styles.cover, styles.emptyCover]}>
+      <View style={[styles.cover, styles.emptyArea]}>
         <EmptyIcon size={36} color={colors.iconMuted} />
       </View>
     );
@@ -35,17 +35,14 @@ export function CoverMosaic({ photos, emptyIcon: EmptyIcon }: Props) {
         thumbhash={mainPhoto.thumbhash}
         style={styles.mainPhoto}
       />
-      <View style={styles.sideColumn}>
-        {[sidePhotos[0], sidePhotos[1]].map((photo, index) => (
-          <View key={index} style={styles.sideCell}>
-            {photo && (
-              <PhotoImage
-                url={photo.thumbnailUrl}
-                thumbhash={photo.thumbhash}
-                style={StyleSheet.absoluteFill}
-              />
-            )}
-          </View>
+      <View style={[styles.sideColumn, sidePhotos.length === 0 && styles.emptyArea]}>
+        {sidePhotos.map(({ thumbnailUrl, thumbhash }) => (
+          <PhotoImage
+            key={thumbnailUrl}
+            url={thumbnailUrl}
+            thumbhash={thumbhash}
+            style={styles.sidePhoto}
+          />
         ))}
       </View>
     </View>
@@ -60,12 +57,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.tile,
   },
-  emptyCover: {
+  emptyArea: {
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surfaceMuted,
   },
   mainPhoto: { flex: 2 },
   sideColumn: { flex: 1, gap: PHOTO_GAP },
-  sideCell: { flex: 1, backgroundColor: colors.surfaceMuted },
+  sidePhoto: { flex: 1 },
 });

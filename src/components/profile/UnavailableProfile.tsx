@@ -20,7 +20,7 @@ export function UnavailableProfile({ userId }: Props) {
     <EmptyState
       icon={UserIcon}
       title="This account isn't available"
-      message="It was deleted, or it can't be shown to you."
+      message="It may have been deleted, or it can't be shown to you."
     >
       <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
       <Button label="Report" icon={FlagIcon} variant="plain" onPress={reportSheet.open} />

@@ -1,0 +1,96 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { addLook, addUser } from '../../api/records';
+import { getRequests } from '../../api/requests';
+import { addCollection, collections, DEFAULT_COLLECTION } from '../../api/routes/social';
+import { renderApp, restartApp, setOnline } from '../../support/renderApp';
+
+async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function toggleCollection(name: RegExp) {
+  await userEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+async function openPicker() {
+  await renderApp({ user: addUser() });
+  await pressButton(/^Save look|^Saved\./);
+}
+
+it('saves to "Saved" when no collection is picked', async () => {
+  const look = addLook();
+  await openPicker();
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(look.viewerCollectionIds).toEqual([DEFAULT_COLLECTION.id]));
+  expect(await screen.findByRole('button', { name: /^Saved\./ })).toBeOnTheScreen();
+});
+
+it('moves a look from one collection to another', async () => {
+  const work = addCollection('Work');
+  const look = addLook({ viewerCollectionIds: [addCollection('Summer').id] });
+  await openPicker();
+
+  await toggleCollection(/Summer/);
+  await toggleCollection(/Work/);
+  await pressButton('Save');
+
+  await waitFor(() => expect(look.viewerCollectionIds).toEqual([work.id]));
+});
+
+it('unsaves a look whose last collection is deselected', async () => {
+  const look = addLook({ viewerCollectionIds: [addCollection('Summer').id] });
+  await openPicker();
+
+  await toggleCollection(/Summer/);
+  await pressButton('Unsave');
+
+  await waitFor(() => expect(look.viewerCollectionIds).toEqual([]));
+});
+
+it('selects a collection that is created in the picker', async () => {
+  const look = addLook();
+  await openPicker();
+
+  await pressButton('New collection');
+  await userEvent.type(await screen.findByLabelText('Collection name'), 'Work');
+  await pressButton('Create');
+  await screen.findByRole('checkbox', { name: /Work/, checked: true });
+  await pressButton('Save');
+
+  await waitFor(() => expect(look.viewerCollectionIds).toEqual([...collections.keys()]));
+});
+
+it.each([
+  ['   ', 'Enter a name'],
+  ['a'.repeat(41), 'Use 40 characters or fewer'],
+])('refuses the collection name %j without a request', async (name, expectedError) => {
+  addLook();
+  await openPicker();
+
+  await pressButton('New collection');
+  await userEvent.paste(await screen.findByLabelText('Collection name'), name);
+  await pressButton('Create');
+
+  expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+  expect(getRequests('POST /collections')).toEqual([]);
+});
+
+it('saves offline after a restart, although the picker was never opened', async () => {
+  const summer = addCollection('Summer');
+  const look = addLook();
+  await renderApp({ user: addUser() });
+  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain('Summer'));
+  await setOnline(false);
+  await restartApp();
+
+  await pressButton('Save look');
+  await toggleCollection(/Summer/);
+  await pressButton('Save');
+  await setOnline(true);
+
+  await waitFor(() => expect(look.viewerCollectionIds).toEqual([summer.id]));
+});

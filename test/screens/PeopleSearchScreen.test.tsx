@@ -1,0 +1,30 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { addUser } from '../api/records';
+import { getCurrentRoute, renderApp } from '../support/renderApp';
+
+const route = { name: 'PeopleSearch' } as const;
+
+it('replaces the suggestions with matches, which open their profile', async () => {
+  const lena = addUser({ handle: 'lena' });
+  addUser({ handle: 'noor' });
+  await renderApp({ user: addUser(), route });
+  await screen.findByText('@noor');
+
+  await userEvent.type(screen.getByRole('searchbox'), ' le');
+  await waitFor(() => expect(screen.queryByText('@noor')).not.toBeOnTheScreen());
+  await userEvent.press(await screen.findByText('@lena'));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'UserProfile', params: { userId: lena.id } });
+});
+
+it('returns to the suggestions when a search without matches is cleared', async () => {
+  addUser({ handle: 'lena' });
+  await renderApp({ user: addUser(), route });
+  await userEvent.type(screen.getByRole('searchbox'), 'zz');
+  await screen.findByText('No one found');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Clear search' }));
+
+  expect(await screen.findByText('Top creators')).toBeOnTheScreen();
+});
