@@ -1,17 +1,52 @@
 import { useEffect } from 'react';
 
+import { COMMENT_SUMMARY_KEY, refreshInbox } from '../queries/unreadCounts';
+import { showNotificationBanner } from '../services/notificationBanner';
+import { refreshQueries } from '../services/queryClient';
+import { queryKeys } from '../services/queryKeys';
 import { connectSocket } from '../services/socket';
+import { applyReadReceipt, cacheMessage } from '../stores/messageHistory';
 import { refreshPushToken } from '../stores/notificationPermission';
+import { removeUserContent } from '../stores/safety';
 import { refreshSessionUser, useSessionStore } from '../stores/sessionStore';
+import { useCurrentUser } from './useCurrentUser';
+import { useResumeEffect } from './useResumeEffect';
 import { useSocketEvent } from './useSocketEvent';
 
-/** Keeps the signed-in user's socket connected. */
+function refreshReceivedComments(): void {
+  void refreshQueries(queryKeys.receivedComments, COMMENT_SUMMARY_KEY);
+}
+
+function refetchMissedUpdates(): void {
+  void refreshQueries(queryKeys.conversations, queryKeys.receivedComments, queryKeys.unreadCounts);
+}
+
+/** Keeps the signed-in user's socket connected, and applies the events of their user room. */
 export function useRealtimeUpdates(): void {
+  const user = useCurrentUser();
   const token = useSessionStore((state) => state.session?.token);
 
   useEffect(() => {
     if (token) return connectSocket(token, () => void refreshSessionUser());
   }, [token]);
 
-  useSocketEvent('connect', refreshPushToken);
+  useResumeEffect(refetchMissedUpdates);
+  useSocketEvent('connect', () => {
+    refetchMissedUpdates();
+    refreshPushToken();
+  });
+
+  useSocketEvent('message:new', (message) => {
+    cacheMessage(message);
+    refreshInbox();
+  });
+  useSocketEvent('message:read', (receipt) => {
+    applyReadReceipt(receipt);
+    refreshInbox();
+  });
+  useSocketEvent('message:refused', refetchMissedUpdates);
+  useSocketEvent('comment:new', refreshReceivedComments);
+  useSocketEvent('comment:deleted', refreshReceivedComments);
+  useSocketEvent('user:unavailable', ({ userId }) => void removeUserContent(userId));
+  useSocketEvent('notification:new', (payload) => showNotificationBanner(payload, user.id));
 }

@@ -24,6 +24,7 @@ export type ServerEvents = {
   'message:refused': (refusal: { conversationId: string; messageId: string }) => void;
   'comment:new': (comment: Comment) => void;
   'comment:deleted': (deletion: { lookId: string; commentId: string }) => void;
+  'user:unavailable': (event: { userId: string }) => void;
   'notification:new': (payload: PushPayload) => void;
 };
 

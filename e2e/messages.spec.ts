@@ -1,0 +1,201 @@
+import type { Page, Route } from '@playwright/test';
+
+import type { Message } from '../src/types/api.generated';
+import type { TestUser } from './support/apiClient';
+import type { ApiServer } from './support/apiServer';
+import { getLookPhoto } from './support/feed';
+import { expect, test } from './support/fixtures';
+import { openConversation, sendApiMessage, sendText } from './support/messages';
+
+const MAX_DELIVERY_MS = 2_000;
+
+let mia: TestUser;
+let lena: TestUser;
+let firstMessage: Message;
+
+test.beforeEach(async ({ api }) => {
+  [mia, lena] = await Promise.all([api.createUser('mia'), api.createUser('lena')]);
+  firstMessage = await sendApiMessage(api, lena, mia, { body: 'Message 0' });
+});
+
+function getReceivedText(page: Page, body: string) {
+  return page.getByRole('button', { name: body, exact: true });
+}
+
+/** Adds "Message 1" to "Message <count>" with no socket event and no rate limit. */
+function insertMessages(server: ApiServer, count: number) {
+  return server.runQuery(
+    `insert into messages (id, conversation_id, sender_id, kind, body, created_at)
+     select gen_random_uuid(), conversation_id, sender_id, 'text', 'Message ' || number,
+       created_at + number * interval '1 millisecond'
+     from messages, generate_series(1, $2) as number where id = $1`,
+    [firstMessage.id, count],
+  );
+}
+
+async function openOnBothDevices(openApp: (user: TestUser) => Promise<Page>) {
+  const miaPage = await openApp(mia);
+  const lenaPage = await openApp(lena);
+  await openConversation(miaPage, 'lena');
+  await openConversation(lenaPage, 'mia');
+  return { miaPage, lenaPage };
+}
+
+async function scrollMessages(page: Page, deltaY: number) {
+  await page.mouse.move(300, 300);
+  await page.mouse.wheel(0, deltaY);
+}
+
+test('each new text appears on the other device within 2 seconds', async ({ openApp }) => {
+  const { miaPage, lenaPage } = await openOnBothDevices(openApp);
+
+  await sendText(miaPage, 'Where is the coat from?');
+  await expect(getReceivedText(lenaPage, 'Where is the coat from?')).toBeInViewport({
+    timeout: MAX_DELIVERY_MS,
+  });
+  await sendText(lenaPage, 'A charity shop');
+  await expect(getReceivedText(miaPage, 'A charity shop')).toBeInViewport({
+    timeout: MAX_DELIVERY_MS,
+  });
+
+  await expect(miaPage.getByText('Seen', { exact: true })).toBeVisible();
+  await expect(lenaPage.getByText('Seen', { exact: true })).toBeVisible();
+});
+
+test('a message sent offline is kept, and Retry sends it once', async ({ server, openApp }) => {
+  const page = await openApp(mia);
+  await openConversation(page, 'lena');
+  await expect(getReceivedText(page, 'Message 0')).toBeVisible();
+  await page.context().setOffline(true);
+  await sendText(page, 'On the train');
+  await expect(page.getByText(/needs a connection/)).toBeVisible();
+
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: 'Retry' }).tap();
+
+  await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+  expect(await server.runQuery(`select from messages where body = 'On the train'`)).toHaveLength(1);
+});
+
+test('more than a page of missed messages arrives once and in order', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(mia);
+  // Tall enough for the list to render every row.
+  await page.setViewportSize({ width: 390, height: 5000 });
+  await openConversation(page, 'lena');
+  await expect(getReceivedText(page, 'Message 0')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByRole('status')).toHaveText('Offline');
+  await insertMessages(server, 90);
+
+  await page.context().setOffline(false);
+
+  const listBodiesFromTop = () =>
+    page
+      .getByRole('button', { name: /^Message \d+$/ })
+      .evaluateAll((bubbles) =>
+        bubbles
+          .sort(
+            (first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y,
+          )
+          .map((bubble) => bubble.textContent),
+      );
+  await expect
+    .poll(listBodiesFromTop)
+    .toEqual(Array.from({ length: 91 }, (_, index) => `Message ${index}`));
+});
+
+test('loading earlier messages keeps the scroll position', async ({ server, openApp }) => {
+  await insertMessages(server, 60);
+  const page = await openApp(mia);
+  const heldRoutes: Route[] = [];
+  await page.route(/messages\?cursor=/, (route) => void heldRoutes.push(route));
+  await openConversation(page, 'lena');
+  await expect(getReceivedText(page, 'Message 60')).toBeInViewport();
+  await scrollMessages(page, -5000);
+  await expect(page.getByLabel('Loading earlier messages')).toBeInViewport({ ratio: 1 });
+  const oldestBubble = getReceivedText(page, 'Message 21');
+  const expectedBox = await oldestBubble.boundingBox();
+
+  await heldRoutes[0]?.continue();
+
+  await expect(getReceivedText(page, 'Message 20')).toBeInViewport();
+  await expect.poll(() => oldestBubble.boundingBox()).toEqual(expectedBox);
+});
+
+test('a message below the visible ones stays unread until it is shown', async ({
+  api,
+  server,
+  openApp,
+}) => {
+  const listUnread = () => server.runQuery('select body from messages where read_at is null');
+  await insertMessages(server, 35);
+  const page = await openApp(mia);
+  await openConversation(page, 'lena');
+  await expect.poll(listUnread).toEqual([]);
+  await scrollMessages(page, -5000);
+  await expect(getReceivedText(page, 'Message 0')).toBeInViewport();
+
+  await sendApiMessage(api, lena, mia, { body: 'One more thing' });
+  const newMessagesButton = page.getByRole('button', { name: 'New messages' });
+  await expect(newMessagesButton).toBeVisible();
+  expect(await listUnread()).toEqual([{ body: 'One more thing' }]);
+  await newMessagesButton.tap();
+
+  await expect(getReceivedText(page, 'One more thing')).toBeInViewport();
+  await expect.poll(listUnread).toEqual([]);
+});
+
+test("a look shared from the feed opens from the recipient's banner", async ({ api, openApp }) => {
+  await api.createLook(await api.createUser('amara'), { caption: 'Red suit' });
+  const miaPage = await openApp(mia);
+  const lenaPage = await openApp(lena);
+
+  await miaPage.getByRole('button', { name: 'Share' }).tap();
+  await miaPage.getByRole('button', { name: 'Send to @lena' }).tap();
+  await lenaPage.getByRole('button', { name: '@mia Shared a look with you' }).tap();
+  await lenaPage.getByRole('button', { name: '@amara Red suit' }).tap();
+
+  await expect(getLookPhoto(lenaPage)).toBeVisible();
+});
+
+test('a voice message is recorded, sent and played by its recipient', async ({ openApp }) => {
+  const { miaPage, lenaPage } = await openOnBothDevices(openApp);
+
+  await miaPage.getByRole('button', { name: 'Record a voice clip' }).tap();
+  await expect(miaPage.getByText(/^0:0[3-9]/)).toBeVisible();
+  await miaPage.getByRole('button', { name: 'Stop recording' }).tap();
+  await miaPage.getByRole('button', { name: 'Send', exact: true }).tap();
+  await lenaPage.getByRole('button', { name: /^Play voice clip/ }).tap();
+
+  await expect(lenaPage.getByRole('slider')).toHaveAttribute('aria-valuenow', /^[1-9]/);
+});
+
+test('a received message can be reported', async ({ server, openApp }) => {
+  const page = await openApp(mia);
+  await openConversation(page, 'lena');
+
+  await getReceivedText(page, 'Message 0').tap();
+  await page.getByRole('button', { name: 'Report message' }).tap();
+  await page.getByRole('radio', { name: /Spam/ }).tap();
+  await page.getByRole('button', { name: 'Send report' }).tap();
+
+  await expect
+    .poll(() => server.runQuery('select target_type, target_id from reports'))
+    .toEqual([{ target_type: 'message', target_id: firstMessage.id }]);
+});
+
+test('a block from the conversation closes it on both devices', async ({ openApp }) => {
+  const { miaPage, lenaPage } = await openOnBothDevices(openApp);
+
+  await miaPage.getByRole('button', { name: 'More options' }).tap();
+  await miaPage.getByRole('button', { name: 'Block @lena' }).tap();
+  await miaPage.getByRole('button', { name: 'Block', exact: true }).tap();
+
+  await expect(miaPage.getByRole('button', { name: 'Start a conversation' })).toBeVisible();
+  await expect(
+    lenaPage.getByRole('heading', { name: "This account isn't available" }),
+  ).toBeVisible();
+});

@@ -1,0 +1,79 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { queryClient } from '../../../src/services/queryClient';
+import { addLook, addUser } from '../../api/records';
+import { failNextRequest, getRequests } from '../../api/requests';
+import { addConversation, addMessage, messages } from '../../api/routes/messages';
+import { DEVICE_TOKEN, mockDeviceNotifications } from '../../support/deviceServices';
+import { emitToUser } from '../../support/realtime';
+import { renderApp } from '../../support/renderApp';
+
+async function openShareSheet() {
+  const user = addUser();
+  const look = addLook();
+  addMessage(addConversation(user, addUser({ handle: 'lena' })));
+  await renderApp({ user });
+  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  return { user, look };
+}
+
+async function pressSend(handle: string) {
+  await userEvent.press(await screen.findByRole('button', { name: `Send to @${handle}` }));
+}
+
+function listSharedLookIds() {
+  return messages.getAll().flatMap(({ look }) => look?.id ?? []);
+}
+
+it('sends the look to a recent conversation', async () => {
+  const { look } = await openShareSheet();
+
+  await pressSend('lena');
+
+  expect(await screen.findByRole('status', { name: 'Sent to @lena' })).toBeOnTheScreen();
+  expect(listSharedLookIds()).toEqual([look.id]);
+});
+
+it('sends the look to a user found by search', async () => {
+  const { id: userId } = addUser({ handle: 'noor' });
+  await openShareSheet();
+
+  await userEvent.paste(await screen.findByLabelText('Search people'), 'noor');
+  await pressSend('noor');
+
+  await screen.findByRole('status', { name: 'Sent to @noor' });
+  expect(getRequests('POST /conversations')).toMatchObject([{ body: { userId } }]);
+});
+
+it('keeps the recent conversations in place when the inbox changes', async () => {
+  const { user } = await openShareSheet();
+  await screen.findByText('Recent');
+
+  await emitToUser(user, 'message:new', addMessage(addConversation(user)));
+
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(screen.getAllByRole('button', { name: /^Send to/ })).toHaveLength(1);
+});
+
+it('sends once when Send is pressed again after a lost response', async () => {
+  const { look } = await openShareSheet();
+  failNextRequest('POST /conversations/{id}/messages', 'response_lost');
+  await pressSend('lena');
+  await screen.findByText(/needs a connection/);
+
+  await pressSend('lena');
+
+  await screen.findByRole('status', { name: 'Sent to @lena' });
+  expect(listSharedLookIds()).toEqual([look.id]);
+});
+
+it('asks for the notification permission only after the first message', async () => {
+  await openShareSheet();
+  expect(mockDeviceNotifications.requestPermission).not.toHaveBeenCalled();
+
+  await pressSend('lena');
+
+  await waitFor(() =>
+    expect(getRequests('PUT /me/push-token')).toMatchObject([{ body: DEVICE_TOKEN }]),
+  );
+});

@@ -1,0 +1,72 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { addLook, addUser } from '../api/records';
+import { addComment } from '../api/routes/comments';
+import { addConversation, addMessage } from '../api/routes/messages';
+import { setAppState } from '../support/mocks/appState';
+import { emitToUser } from '../support/realtime';
+import { renderApp } from '../support/renderApp';
+
+const route = { name: 'Tabs', params: { screen: 'Messages' } } as const;
+
+async function renderEmptyInbox() {
+  const user = addUser();
+  await renderApp({ user, route });
+  await screen.findByText('No messages yet');
+  return user;
+}
+
+it('previews the last message of each conversation', async () => {
+  const user = addUser();
+  addMessage(addConversation(user), { kind: 'voice', body: null, durationSec: 14 });
+  addMessage(addConversation(user), { kind: 'look', body: null });
+  addMessage(addConversation(user), { senderId: user.id, body: 'The second\none' });
+
+  await renderApp({ user, route });
+
+  expect(await screen.findByText('Voice message · 0:14')).toBeOnTheScreen();
+  expect(screen.getByText('Shared a look')).toBeOnTheScreen();
+  expect(screen.getByText('You: The second one')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText('Unread')).toHaveLength(2);
+});
+
+it('updates the list and the tab badge when a message arrives', async () => {
+  const user = await renderEmptyInbox();
+
+  await emitToUser(user, 'message:new', addMessage(addConversation(user), { body: 'Hello' }));
+
+  expect(await screen.findByText('Hello')).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Messages, 1 unread' })).toBeOnTheScreen();
+});
+
+it('fetches what it missed when the app returns to the foreground', async () => {
+  const user = await renderEmptyInbox();
+  await setAppState('background');
+  addMessage(addConversation(user), { body: 'Hello' });
+
+  await setAppState('active');
+
+  expect(await screen.findByText('Hello')).toBeOnTheScreen();
+});
+
+it('previews a new comment and counts it in the tab badge', async () => {
+  const user = await renderEmptyInbox();
+  const author = addUser({ handle: 'june_k' });
+  const comment = addComment(addLook({ creator: user }), { author, body: 'True to size?' });
+
+  await emitToUser(user, 'comment:new', comment);
+
+  expect(await screen.findByText('@june_k: True to size?')).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Messages, 1 unread' })).toBeOnTheScreen();
+});
+
+it('starts a conversation from New message', async () => {
+  addUser({ handle: 'lena_edit' });
+  await renderEmptyInbox();
+
+  await userEvent.press(screen.getByRole('button', { name: 'New message' }));
+  await userEvent.paste(await screen.findByLabelText('Search people'), 'lena');
+  await userEvent.press(await screen.findByRole('button', { name: /@lena_edit/ }));
+
+  expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
+});
