@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { FeedMode, Look } from '../types/api.generated';
 import { lookSchema } from '../utils/lookSchema';
 import { createUserStore } from './createUserStore';
+import { clearRecentVotes, useRecentVotesStore } from './recentVotesStore';
 
 const feedSchema = z.object({ for_you: z.array(lookSchema), following: z.array(lookSchema) });
 
@@ -25,6 +26,9 @@ export function updateStack(mode: FeedMode, update: (looks: Look[]) => Look[]): 
 
 export function removeFeedLooks(shouldRemove: (look: Look) => boolean): void {
   updateBothStacks((looks) => looks.filter((look) => !shouldRemove(look)));
+  // Undo must not return a look that was blocked or deleted after its vote.
+  const { votes } = useRecentVotesStore.getState();
+  if (votes.some(({ look }) => shouldRemove(look))) clearRecentVotes();
 }
 
 export function updateFeedLook(lookId: string, update: (look: Look) => Look): void {

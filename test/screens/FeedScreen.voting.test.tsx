@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
 
 import { useQueueStore } from '../../src/stores/queueStore';
+import { removeUserContent } from '../../src/stores/safety';
 import { addLook } from '../api/records';
 import { getRequests, pauseRequests } from '../api/requests';
 import {
@@ -148,6 +149,16 @@ describe('Undo', () => {
     await swipeCard(look, LEFT_SWIPE);
 
     await waitFor(() => expect(look).toMatchObject({ thingCount: 0, nothingCount: 1 }));
+  });
+
+  it("lapses when the last look's creator is blocked", async () => {
+    const [topLook] = addLooks(2);
+    await renderFeed(topLook);
+    await swipeCard(topLook);
+
+    await act(() => removeUserContent(topLook.creator.id));
+
+    expect(await screen.findByLabelText('Undo')).toBeDisabled();
   });
 
   it('lapses when the user leaves the feed', async () => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import type { StackDrag } from '../../hooks/useCardScale';
-import type { RecentVote } from '../../hooks/useFeedVoting';
+import type { RecentVote } from '../../stores/recentVotesStore';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSwipeHintStore } from '../../stores/swipeHintStore';
 import { spacing } from '../../styles/spacing';

@@ -1,7 +1,7 @@
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { StyleSheet, View } from 'react-native';
 
-import type { RecentVote } from '../../hooks/useFeedVoting';
+import type { RecentVote } from '../../stores/recentVotesStore';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/spacing';
 import { applyVote } from '../../utils/queuedActions';

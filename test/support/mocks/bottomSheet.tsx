@@ -42,10 +42,11 @@ class BottomSheetModal extends Component<BottomSheetModalProps & PropsWithChildr
   }
 }
 
+const renderScrollView = (props) => <ScrollView {...props} />;
 jest.doMock('@gorhom/bottom-sheet', () => ({
   ...libraryMock,
   BottomSheetModal,
   BottomSheetModalProvider: PortalProvider,
   BottomSheetFooter: libraryMock.BottomSheetView,
-  useBottomSheetScrollableCreator: () => ScrollView,
+  useBottomSheetScrollableCreator: () => renderScrollView,
 }));
