@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
-import type { StorageContext } from '../../src/context.js';
+import type { CoreContext } from '../../src/context.js';
 import type { Database } from '../../src/database/connection.js';
 import { publishLook } from '../../src/looks/publishing.js';
 import { createLookRequestSchema, type LookPhoto } from '../../src/looks/schemas.js';
@@ -20,7 +20,7 @@ function createSlug(text: string) {
     ?.join('-');
 }
 
-async function publishDemoLook(context: StorageContext, creatorId: string, demoLook: DemoLook) {
+async function publishDemoLook(context: CoreContext, creatorId: string, demoLook: DemoLook) {
   const photos = await Promise.all(
     demoLook.photos.map(async ({ file, tags }) => ({
       mediaId: await uploadAsset(context, creatorId, 'photo', file),
@@ -38,10 +38,15 @@ async function publishDemoLook(context: StorageContext, creatorId: string, demoL
   return publishLook(context.db, creatorId, request);
 }
 
-async function seedVotes(db: Database, lookId: string, voterIds: string[], thingShare: number) {
+async function seedVotes(
+  context: CoreContext,
+  lookId: string,
+  voterIds: string[],
+  thingShare: number,
+) {
   for (const [voterIndex, userId] of voterIds.entries()) {
     const value = voterIndex < voterIds.length * thingShare ? 'thing' : 'nothing';
-    await castVote(db, { userId, lookId, value });
+    await castVote(context, { userId, lookId, value });
   }
 }
 
@@ -68,14 +73,14 @@ async function backdateLook(db: Database, lookId: string, createdAt: Date) {
 }
 
 export function seedLooks(
-  context: StorageContext,
+  context: CoreContext,
   { getUserId, voterIds }: Omit<DemoData, 'getLookId'>,
 ) {
   return Promise.all(
     demoLooks.map(async (demoLook, lookIndex) => {
       const look = await publishDemoLook(context, getUserId(demoLook.creatorHandle), demoLook);
       const lookVoterIds = voterIds.slice(lookIndex % 9);
-      await seedVotes(context.db, look.id, lookVoterIds, demoLook.thingShare);
+      await seedVotes(context, look.id, lookVoterIds, demoLook.thingShare);
       await seedTagEvents(context.db, look.photos, lookVoterIds);
       await backdateLook(context.db, look.id, subHours(new Date(), demoLook.ageHours));
       return { name: demoLook.name, id: look.id };
@@ -84,12 +89,9 @@ export function seedLooks(
 }
 
 /** Fills "My THINGs" for the main demo login, and leaves the other looks in its feed. */
-export async function seedDemoLoginVotes(
-  { db }: StorageContext,
-  { getUserId, getLookId }: DemoData,
-) {
+export async function seedDemoLoginVotes(context: CoreContext, { getUserId, getLookId }: DemoData) {
   for (const lookName of ['flat-lay-satin-slip', 'flat-lay-linen-camp-shirt']) {
-    await castVote(db, {
+    await castVote(context, {
       userId: getUserId('mia_fit'),
       lookId: getLookId(lookName),
       value: 'thing',

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import type { CoreContext } from '../context.js';
-import type { Database } from '../database/connection.js';
+import type { Database, DatabaseConnection } from '../database/connection.js';
+import { executePreparedQuery } from '../database/preparedQueries.js';
 import type { UserRole, UserStatus } from '../database/types.generated.js';
 import { disconnectSession } from '../realtime/rooms.js';
 import { getCurrentUser } from '../users/queries.js';
@@ -14,14 +16,22 @@ export type Viewer = {
   sessionId: string;
 };
 
-export function findViewer(db: Database, token: string): Promise<Viewer | undefined> {
-  return db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'users.handle', 'users.role', 'users.status', 'sessions.id as sessionId'])
-    .where('sessions.tokenHash', '=', hashSecret(token))
-    .where('users.status', '<>', 'deleted')
-    .executeTakeFirst();
+export async function findViewer(
+  { pool, db }: DatabaseConnection,
+  token: string,
+): Promise<Viewer | undefined> {
+  const [viewer] = await executePreparedQuery(pool, {
+    name: 'findViewer',
+    values: { tokenHash: hashSecret(token) },
+    build: (getPlaceholder) =>
+      db
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.userId')
+        .select(['users.id', 'handle', 'role', 'status', 'sessions.id as sessionId'])
+        .where('tokenHash', '=', getPlaceholder('tokenHash'))
+        .where('status', '<>', sql.lit('deleted')),
+  });
+  return viewer;
 }
 
 /** `emailProvenAt` is given when the session starts from a magic link or code. */

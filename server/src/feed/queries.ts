@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
-import type { Database } from '../database/connection.js';
+import { sql, type Expression } from 'kysely';
+import type { DatabaseConnection } from '../database/connection.js';
+import { executePreparedQuery } from '../database/preparedQueries.js';
 import { getLookColumns } from '../looks/selections.js';
 import { isUserVisible } from '../visibility/conditions.js';
 import type { FeedQuery } from './schemas.js';
@@ -11,9 +12,10 @@ const RECENT_THING_COUNT = 20;
 const FOLLOWED_CREATOR_BOOST = 0.3;
 const RECENT_THING_BOOST = 0.15;
 
+type FeedFilter = { viewerId: Expression<string>; excludedLookIds: Expression<string[]> };
 type RankedLook = { id: string; sortKey: unknown };
 
-function isLookEligible(viewerId: string, excludedLookIds: string[]) {
+function isLookEligible({ viewerId, excludedLookIds }: FeedFilter) {
   // unnest(array(...)) makes PostgreSQL hash the ids once, however many votes the viewer has.
   return sql`
     looks.status = 'published'
@@ -26,7 +28,8 @@ function isLookEligible(viewerId: string, excludedLookIds: string[]) {
     and ${isUserVisible(viewerId, 'looks.creatorId')}`;
 }
 
-function rankForYouLooks(viewerId: string, { limit, excludedLookIds }: FeedQuery) {
+function rankForYouLooks(filter: FeedFilter, limit: number) {
+  const { viewerId } = filter;
   const isFollowed = sql`coalesce((
     select true from follows where follower_id = ${viewerId} and followee_id = candidate.creator_id
   ), false)`;
@@ -42,34 +45,48 @@ function rankForYouLooks(viewerId: string, { limit, excludedLookIds }: FeedQuery
       + (${hasRecentThing})::integer * ${sql.lit(RECENT_THING_BOOST)} as sort_key
     from (
       select id, creator_id, feed_score from looks
-      where ${isLookEligible(viewerId, excludedLookIds)}
-      order by feed_score desc limit ${limit + EXTRA_CANDIDATE_COUNT}
+      where ${isLookEligible(filter)}
+      order by feed_score desc limit ${sql.lit(limit + EXTRA_CANDIDATE_COUNT)}
     ) as candidate
-    order by sort_key desc limit ${limit}
+    order by sort_key desc limit ${sql.lit(limit)}
   )`;
 }
 
-function rankFollowingLooks(viewerId: string, { limit, excludedLookIds }: FeedQuery) {
+function rankFollowingLooks(filter: FeedFilter, limit: number) {
+  const { viewerId } = filter;
   return sql<RankedLook>`(
     select candidate.id, candidate.created_at as sort_key
     from follows cross join lateral (
       select id, created_at from looks
-      where looks.creator_id = follows.followee_id and ${isLookEligible(viewerId, excludedLookIds)}
-      order by created_at desc limit ${limit}
+      where looks.creator_id = follows.followee_id and ${isLookEligible(filter)}
+      order by created_at desc limit ${sql.lit(limit)}
     ) as candidate
     where follows.follower_id = ${viewerId}
-    order by sort_key desc limit ${limit}
+    order by sort_key desc limit ${sql.lit(limit)}
   )`;
 }
 
 /** Ranks the looks and loads the page's creators, photos and tags in one statement. */
-export async function getFeedPage(db: Database, viewerId: string, query: FeedQuery) {
-  const rankLooks = query.mode === 'for_you' ? rankForYouLooks : rankFollowingLooks;
-  const items = await db
-    .selectFrom(rankLooks(viewerId, query).as('page'))
-    .innerJoin('looks', 'looks.id', 'page.id')
-    .select(getLookColumns(viewerId))
-    .orderBy('page.sortKey', 'desc')
-    .execute();
+export async function getFeedPage(
+  { pool, db }: DatabaseConnection,
+  viewerId: string,
+  { mode, limit, excludedLookIds }: FeedQuery,
+) {
+  const items = await executePreparedQuery(pool, {
+    name: `getFeedPage ${mode} ${limit}`,
+    values: { viewerId, excludedLookIds },
+    build(getPlaceholder) {
+      const filter = {
+        viewerId: getPlaceholder('viewerId'),
+        excludedLookIds: getPlaceholder('excludedLookIds'),
+      };
+      const rankLooks = mode === 'for_you' ? rankForYouLooks : rankFollowingLooks;
+      return db
+        .selectFrom(rankLooks(filter, limit).as('page'))
+        .innerJoin('looks', 'looks.id', 'page.id')
+        .select(getLookColumns(filter.viewerId))
+        .orderBy('page.sortKey', 'desc');
+    },
+  });
   return { items };
 }

@@ -10,6 +10,6 @@ export const feedRoutes = [
     summary: 'Get the next looks that the viewer has not voted on',
     input: { query: feedQuerySchema },
     output: feedPageSchema,
-    handle: ({ context, viewer, query }) => getFeedPage(context.db, viewer.id, query),
+    handle: ({ context, viewer, query }) => getFeedPage(context, viewer.id, query),
   }),
 ];

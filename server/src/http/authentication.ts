@@ -1,5 +1,5 @@
 import { findViewer, type Viewer } from '../auth/sessions.js';
-import type { Database } from '../database/connection.js';
+import type { DatabaseConnection } from '../database/connection.js';
 import { ApiError } from './errors.js';
 
 /**
@@ -30,11 +30,11 @@ export function assertAccess(viewer: Viewer, access: AccessLevel) {
 }
 
 export async function authenticateToken(
-  db: Database,
+  connection: DatabaseConnection,
   token: string | undefined,
   access: AccessLevel,
 ) {
-  const viewer = token ? await findViewer(db, token) : undefined;
+  const viewer = token ? await findViewer(connection, token) : undefined;
   if (!viewer) throw new ApiError(401, 'session_invalid', 'The bearer token is missing or revoked');
   assertAccess(viewer, access);
   return viewer;

@@ -1,3 +1,4 @@
+import { sql, type Expression } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../database/connection.js';
 import { idSchema } from './schemas.js';
@@ -20,23 +21,13 @@ export const queueHeadersSchema = z
 
 export type QueueHeaders = z.infer<typeof queueHeadersSchema>;
 
-/** Records the sequence number. Returns false if it, or a later one, is already recorded. */
-async function advanceSequence(db: Database, userId: string, headers: QueueHeaders) {
-  const { 'x-queue-id': queueId, 'x-sequence-number': lastSequenceNumber } = headers;
-  if (queueId === undefined || lastSequenceNumber === undefined) return true;
-
-  const advancedRow = await db
-    .insertInto('queueSequences')
-    .values({ userId, queueId, lastSequenceNumber })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['userId', 'queueId'])
-        .doUpdateSet({ lastSequenceNumber })
-        .where('queueSequences.lastSequenceNumber', '<', lastSequenceNumber),
-    )
-    .returning('queueId')
-    .executeTakeFirst();
-  return advancedRow !== undefined;
+/** Records the sequence number, and evaluates to false for a replay. Without a queue it is true. */
+export function advanceQueueSequence(
+  userId: string | Expression<string>,
+  queueId: string | undefined | Expression<unknown>,
+  sequenceNumber: number | undefined | Expression<unknown>,
+) {
+  return sql<boolean>`advance_queue_sequence(${userId}, ${queueId}, ${sequenceNumber})`;
 }
 
 /** Runs `action` atomically with recording its sequence number. A replay returns undefined. */
@@ -47,7 +38,14 @@ export function applyQueuedAction<Result>(
   action: (transaction: Database) => Promise<Result>,
 ) {
   return db.transaction().execute(async (transaction) => {
-    const isNewAction = await advanceSequence(transaction, userId, headers);
+    const advance = advanceQueueSequence(
+      userId,
+      headers['x-queue-id'],
+      headers['x-sequence-number'],
+    );
+    const { isNewAction } = await transaction
+      .selectNoFrom(advance.as('isNewAction'))
+      .executeTakeFirstOrThrow();
     return isNewAction ? action(transaction) : undefined;
   });
 }

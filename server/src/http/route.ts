@@ -83,7 +83,7 @@ export function defineRoute<Input extends InputSchemas, Output extends z.ZodType
   const { access = 'completeProfile' } = definition;
   return createRoute(definition, access, async ({ context, request }) => {
     const token = parseBearerToken(request.headers.authorization);
-    return { viewer: await authenticateToken(context.db, token, access) };
+    return { viewer: await authenticateToken(context, token, access) };
   });
 }
 

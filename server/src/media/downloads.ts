@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import type { Response } from 'express';
-import type { Database } from '../database/connection.js';
+import type { DatabaseConnection } from '../database/connection.js';
 import { authenticateToken } from '../http/authentication.js';
 import { ApiError, NotFoundError } from '../http/errors.js';
 import { isMessageVisible } from '../visibility/conditions.js';
@@ -15,20 +15,23 @@ type FileAudience = keyof typeof CACHE_CONTROL;
 
 /** Report evidence and message audio need a session. Other files rely on their unguessable name. */
 export async function authorizeDownload(
-  db: Database,
+  connection: DatabaseConnection,
   fileName: string,
   token: string | undefined,
 ): Promise<FileAudience> {
   if (fileName.startsWith(EVIDENCE_PREFIX)) {
-    await authenticateToken(db, token, 'moderator');
+    await authenticateToken(connection, token, 'moderator');
     return 'private';
   }
   if (!fileName.endsWith('.m4a')) return 'public';
 
-  const messageQuery = db.selectFrom('messages').select('id').where('audioPath', '=', fileName);
+  const messageQuery = connection.db
+    .selectFrom('messages')
+    .select('id')
+    .where('audioPath', '=', fileName);
   if (!(await messageQuery.executeTakeFirst())) return 'public';
 
-  const viewer = await authenticateToken(db, token, 'completeProfile');
+  const viewer = await authenticateToken(connection, token, 'completeProfile');
   await messageQuery
     .where(isMessageVisible(viewer.id))
     .executeTakeFirstOrThrow(() => new NotFoundError('File', fileName));

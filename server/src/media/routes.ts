@@ -34,7 +34,7 @@ export const mediaRoutes = [
     outputMediaTypes: ['image/webp', 'audio/mp4'],
     async handle({ context, params, request, response }) {
       const token = parseBearerToken(request.headers.authorization);
-      const audience = await authorizeDownload(context.db, params.fileName, token);
+      const audience = await authorizeDownload(context, params.fileName, token);
       await sendMediaFile(response, context.mediaStorage.directory, params.fileName, audience);
     },
   }),

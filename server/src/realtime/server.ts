@@ -27,11 +27,11 @@ export function createRealtimeServer(pool: pg.Pool, logger: Logger): RealtimeSer
   });
 }
 
-async function authenticateSocket({ db }: AppContext, socket: RealtimeSocket) {
+async function authenticateSocket(context: AppContext, socket: RealtimeSocket) {
   const { auth, headers } = socket.handshake;
   const token =
     typeof auth.token === 'string' ? auth.token : parseBearerToken(headers.authorization);
-  const viewer = await authenticateToken(db, token, 'completeProfile');
+  const viewer = await authenticateToken(context, token, 'completeProfile');
   socket.data = { userId: viewer.id, sessionId: viewer.sessionId };
 }
 

@@ -12,7 +12,7 @@ export const voteRoutes = [
     summary: 'Cast or change a vote',
     input: { params: idParamsSchema, headers: queueHeadersSchema, body: voteRequestSchema },
     handle: ({ context, viewer, params, headers, body }) =>
-      castVote(context.db, { userId: viewer.id, lookId: params.id, value: body.value }, headers),
+      castVote(context, { userId: viewer.id, lookId: params.id, value: body.value }, headers),
   }),
 
   defineRoute({

@@ -40,5 +40,17 @@ export async function up(db: Kysely<unknown>) {
       last_sequence_number integer not null,
       primary key (user_id, queue_id)
     );
+
+    -- Records the number and returns true, unless it or a later one is already recorded.
+    create function advance_queue_sequence(user_id uuid, queue_id uuid, sequence_number integer)
+    returns boolean language plpgsql as $$
+    begin
+      if queue_id is null then return true; end if;
+      insert into queue_sequences values (user_id, queue_id, sequence_number)
+      on conflict on constraint queue_sequences_pkey do update
+      set last_sequence_number = sequence_number
+      where queue_sequences.last_sequence_number < sequence_number;
+      return found;
+    end $$;
   `.execute(db);
 }
