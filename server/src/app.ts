@@ -29,7 +29,9 @@ export function createApp(context: AppContext, middleware: RequestHandler[] = []
   );
 
   for (const route of routes) {
-    app[route.method](route.path, (request, response) => route.serve(context, request, response));
+    app[route.method](route.path, (request, response) =>
+      route.serve({ context, request, response }),
+    );
   }
 
   app.use(handleUnknownRoute, handleError);

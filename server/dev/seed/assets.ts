@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
 import type { StorageContext } from '../../src/context.js';
 import type { MediaKind } from '../../src/database/types.generated.js';
 import { storeMedia } from '../../src/media/service.js';
@@ -13,9 +14,8 @@ export async function uploadAsset(
   kind: MediaKind,
   fileName: string,
 ) {
-  const file = await readFile(
-    new URL(`assets/${ASSET_DIRECTORIES[kind]}/${fileName}`, import.meta.url),
-  );
+  const filePath = path.join(import.meta.dirname, 'assets', ASSET_DIRECTORIES[kind], fileName);
+  const file = { path: filePath, size: (await stat(filePath)).size };
   const media = await storeMedia(context, ownerId, { kind, file });
   return media.id;
 }

@@ -5,6 +5,8 @@ import { ApiError } from './errors.js';
 export type BodyParser = {
   mediaType: string;
   parse: (request: Request, response: Response) => Promise<unknown>;
+  /** Frees what `parse` allocated. Runs after the handler, whether or not it succeeded. */
+  release?: (request: Request) => Promise<void>;
 };
 
 const MAX_JSON_BYTES = 256 * 1024;

@@ -45,7 +45,7 @@ export type Route = RouteDescription<InputSchemas, z.ZodType> & {
   access: AccessLevel | 'public';
   bodyParser: BodyParser;
   status: number;
-  serve: (context: AppContext, request: Request, response: Response) => Promise<void>;
+  serve: (exchange: Exchange) => Promise<void>;
 };
 
 function createRoute<Input extends InputSchemas, Output extends z.ZodType, Identity>(
@@ -57,8 +57,8 @@ function createRoute<Input extends InputSchemas, Output extends z.ZodType, Ident
   const status = definition.status ?? (output || outputMediaTypes ? 200 : 204);
   const inputSchema: z.ZodObject<Input> = z.object(input);
 
-  async function serve(context: AppContext, request: Request, response: Response) {
-    const exchange = { context, request, response };
+  async function handleExchange(exchange: Exchange) {
+    const { request, response } = exchange;
     const identity = await identifyCaller(exchange);
     const parsedInput = parseInput(inputSchema, {
       params: request.params,
@@ -73,6 +73,8 @@ function createRoute<Input extends InputSchemas, Output extends z.ZodType, Ident
     else if (!outputMediaTypes) response.status(status).end();
   }
 
+  const serve = (exchange: Exchange) =>
+    handleExchange(exchange).finally(() => bodyParser.release?.(exchange.request));
   return { ...definition, access, bodyParser, status, serve };
 }
 

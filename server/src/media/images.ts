@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import sharp, { type ResizeOptions } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { ApiError } from '../http/errors.js';
+import type { UploadedFile } from './schemas.js';
 
 const MAX_PIXEL_COUNT = 52_000_000;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp', 'avif', 'gif'];
@@ -32,8 +33,8 @@ function throwDecodingError(cause: Error): never {
   throw new ApiError(400, 'image_corrupt', `file cannot be decoded: ${cause.message}`);
 }
 
-async function assertSupportedImage(file: Buffer) {
-  const metadata = await sharp(file, { limitInputPixels: false })
+async function assertSupportedImage(file: UploadedFile) {
+  const metadata = await sharp(file.path, { limitInputPixels: false })
     .metadata()
     .catch(throwDecodingError);
 
@@ -52,10 +53,10 @@ async function assertSupportedImage(file: Buffer) {
 }
 
 /** Decodes to upright, opaque sRGB pixels, which carry none of the file's metadata. */
-async function decodeImage(file: Buffer, size: ResizeOptions) {
+async function decodeImage(file: UploadedFile, size: ResizeOptions) {
   await assertSupportedImage(file);
   // The default, failOn: 'warning', refuses the stray bytes that many cameras leave in a JPEG.
-  const { data, info } = await sharp(file, { failOn: 'error', autoOrient: true })
+  const { data, info } = await sharp(file.path, { failOn: 'error', autoOrient: true })
     .resize(size)
     .flatten({ background: 'white' })
     .toColourspace('srgb')
@@ -66,7 +67,7 @@ async function decodeImage(file: Buffer, size: ResizeOptions) {
   return { width, height, image: sharp(data, { raw: { width, height, channels } }) };
 }
 
-export function convertPhoto(file: Buffer) {
+export function convertPhoto(file: UploadedFile) {
   return limitConcurrency(async () => {
     const { width, height, image } = await decodeImage(file, PHOTO_SIZE);
     const content = await image.clone().webp(WEBP_OPTIONS).toBuffer();
@@ -83,7 +84,7 @@ export function convertPhoto(file: Buffer) {
   });
 }
 
-export function convertAvatar(file: Buffer) {
+export function convertAvatar(file: UploadedFile) {
   return limitConcurrency(async () => {
     const { width, height, image } = await decodeImage(file, AVATAR_SIZE);
     return { content: await image.webp(WEBP_OPTIONS).toBuffer(), width, height };

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from '../http/schemas.js';
 
+export type UploadedFile = { path: string; size: number };
+
 const WAVEFORM_LEVEL_COUNT = 40;
 
 const mediaKindSchema = z.enum(['photo', 'avatar', 'voice']).meta({ id: 'MediaKind' });
@@ -8,7 +10,7 @@ const mediaKindSchema = z.enum(['photo', 'avatar', 'voice']).meta({ id: 'MediaKi
 export const uploadRequestSchema = z.object({
   kind: mediaKindSchema,
   file: z
-    .custom<Buffer>((file) => Buffer.isBuffer(file), 'Choose a file')
+    .custom<UploadedFile>((file) => file !== undefined, 'Choose a file')
     .meta({ type: 'string', format: 'binary' }),
 });
 

@@ -4,7 +4,7 @@ import type { Database } from '../database/connection.js';
 import type { MediaKind } from '../database/types.generated.js';
 import { ApiError } from '../http/errors.js';
 import { convertAvatar, convertPhoto } from './images.js';
-import type { UploadRequest } from './schemas.js';
+import type { UploadedFile, UploadRequest } from './schemas.js';
 import { generateFileName } from './storage.js';
 import { getMediaUrl } from './urls.js';
 import { convertVoiceClip } from './voice.js';
@@ -20,7 +20,7 @@ type ConvertedMedia = {
 
 type MediaReference = { mediaId: string; ownerId: string; kind: MediaKind };
 
-const converters: Record<MediaKind, (file: Buffer) => Promise<ConvertedMedia>> = {
+const converters: Record<MediaKind, (file: UploadedFile) => Promise<ConvertedMedia>> = {
   photo: convertPhoto,
   avatar: convertAvatar,
   voice: convertVoiceClip,
@@ -32,7 +32,7 @@ export async function storeMedia(
   ownerId: string,
   { kind, file }: UploadRequest,
 ) {
-  if (file.length === 0) throw new ApiError(400, 'file_empty', 'file has 0 bytes');
+  if (file.size === 0) throw new ApiError(400, 'file_empty', 'file has 0 bytes');
   const { content, thumbnail, ...properties } = await converters[kind](file);
 
   const writtenFileNames: string[] = [];

@@ -1,14 +1,15 @@
 import {
   ALL_FORMATS,
-  BufferSource,
   BufferTarget,
   Conversion,
+  FilePathSource,
   Input,
   MP4,
   Mp4OutputFormat,
   Output,
 } from 'mediabunny';
 import { ApiError } from '../http/errors.js';
+import type { UploadedFile } from './schemas.js';
 
 const MAX_VOICE_BYTES = 10 * 1024 * 1024;
 const MIN_DURATION_SEC = 1;
@@ -49,16 +50,16 @@ async function remuxClip(input: Input, endSec: number) {
   return new Uint8Array(target.buffer);
 }
 
-export async function convertVoiceClip(file: Buffer) {
-  if (file.length > MAX_VOICE_BYTES) {
+export async function convertVoiceClip(file: UploadedFile) {
+  if (file.size > MAX_VOICE_BYTES) {
     throw new ApiError(
       413,
       'file_too_large',
-      `file must be at most ${MAX_VOICE_BYTES} bytes for kind voice, received ${file.length}`,
+      `file must be at most ${MAX_VOICE_BYTES} bytes for kind voice, received ${file.size}`,
     );
   }
 
-  const input = new Input({ source: new BufferSource(file), formats: ALL_FORMATS });
+  const input = new Input({ source: new FilePathSource(file.path), formats: ALL_FORMATS });
   try {
     await assertAacInMp4(input);
     const durationSec = Math.min(await input.computeDuration(), MAX_DURATION_SEC);

@@ -1,11 +1,13 @@
-import { rename } from 'node:fs/promises';
+import { mkdir, readdir, rename } from 'node:fs/promises';
+import path from 'node:path';
 import { describe, expect, it, vi } from 'vitest';
-import { storeMedia } from '../../src/media/service.js';
+import { uploadAsset } from '../../dev/seed/assets.js';
 import { expectError } from '../support/assertions.js';
 import { listMediaFiles, uploadFile } from '../support/media.js';
 import { createImage } from '../support/mediaFixtures.js';
 import { context, db } from '../support/server.js';
-import { createTestUser } from '../support/users.js';
+import { startServerProcess } from '../support/serverProcess.js';
+import { createApiClient, createTestUser } from '../support/users.js';
 
 const { mediaStorage } = context;
 const file = await createImage().jpeg().toBuffer();
@@ -31,17 +33,30 @@ describe('when a disk write fails', () => {
       .fn()
       .mockImplementationOnce(mediaStorage.writeFile)
       .mockRejectedValue(new Error('ENOSPC'));
+    const failingContext = { ...context, mediaStorage: { ...mediaStorage, writeFile } };
 
-    const upload = storeMedia(
-      { ...context, mediaStorage: { ...mediaStorage, writeFile } },
-      user.id,
-      { kind: 'photo', file },
-    );
+    const upload = uploadAsset(failingContext, user.id, 'photo', 'red-suit.jpg');
 
     await expect(upload).rejects.toThrow('ENOSPC');
     expect(await listMediaFiles()).toEqual(expectedFileNames);
     expect(
       await db.selectFrom('media').select('id').where('ownerId', '=', user.id).execute(),
     ).toEqual([]);
+  });
+});
+
+describe('temporary upload files', () => {
+  it('are removed after accepted and refused uploads', async () => {
+    const user = await createTestUser();
+    const temporaryDirectory = path.join(mediaStorage.directory, 'temporary');
+    await mkdir(temporaryDirectory);
+    const server = await startServerProcess({ TMPDIR: temporaryDirectory, TSX_DISABLE_CACHE: '1' });
+    const client = { ...user, api: createApiClient(user.token, server.url) };
+
+    await uploadFile(client, 'photo', file).expect(201);
+    await uploadFile(client, 'video', file).expect(400);
+    await uploadFile(client, 'photo', Buffer.alloc(21 * 1024 * 1024)).expect(413);
+
+    await expect.poll(() => readdir(temporaryDirectory)).toEqual([]);
   });
 });
