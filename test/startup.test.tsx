@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 
 import { addLook, addUser } from './api/records';
 import { setApiReachable } from './api/server';
+import { pressButton } from './support/actions';
 import { getCurrentRoute, renderApp, terminateApp } from './support/renderApp';
 
 describe.each([
@@ -28,7 +29,7 @@ describe.each([
     await renderApp({ user });
     await screen.findByText(look.caption);
 
-    await userEvent.press(screen.getByRole('button', { name: 'THING' }));
+    await pressButton('THING');
 
     await waitFor(() => expect(look.viewerVote).toBe('thing'));
   });

@@ -27,12 +27,13 @@ function createRequestHandler(route: RouteKey): RequestHandler {
     }
 
     if (!PUBLIC_ROUTE_PATTERN.test(route)) authenticateRequest(headers);
-    const responseBody = handleRoute({
-      ...request,
+    // A getter, because a public route has no viewer. A spread would call it.
+    const context = {
       get viewer() {
         return authenticateRequest(headers);
       },
-    });
+    };
+    const responseBody = handleRoute(Object.assign(context, request));
 
     if (failure === 'response_lost') return socket.destroy();
     return response.status(responseBody === undefined ? 204 : 200).send(responseBody);

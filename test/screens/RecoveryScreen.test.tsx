@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addLook, addUser } from '../api/records';
 import { failRequests, pauseRequests } from '../api/requests';
+import { pressButton } from '../support/actions';
 import { navigateTo, renderApp } from '../support/renderApp';
 
 // React throws when it renders an object as text.
@@ -15,10 +16,6 @@ async function renderMalformedFeed() {
   await renderApp({ user: addUser() });
   resumeFeed();
   return look;
-}
-
-async function pressRestart() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Restart Swingtag' }));
 }
 
 beforeEach(() => {
@@ -39,7 +36,7 @@ it('discards the cached card that caused the error', async () => {
   await screen.findByText('Something went wrong');
   look.caption = 'Trench weather';
 
-  await pressRestart();
+  await pressButton('Restart Swingtag');
 
   expect(await screen.findByText('Trench weather')).toBeOnTheScreen();
 });
@@ -49,12 +46,12 @@ it('keeps a queued vote', async () => {
   const restoreVotes = failRequests('POST /looks/{id}/vote');
   await renderApp({ user: addUser() });
   await screen.findByText(look.caption);
-  await userEvent.press(screen.getByRole('button', { name: 'THING' }));
+  await pressButton('THING');
   await navigateTo({ name: 'LookDetail', params: { lookId: addMalformedLook().id } });
   await screen.findByText('Something went wrong');
   restoreVotes();
 
-  await pressRestart();
+  await pressButton('Restart Swingtag');
 
   await waitFor(() => expect(look.viewerVote).toBe('thing'));
 });
