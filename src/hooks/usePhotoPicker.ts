@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import {
   getCameraPermissionsAsync,
+  type ImagePickerAsset,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -50,7 +51,7 @@ export function usePhotoPicker({ maxPhotoCount = 1, onPhotoPicked }: Options) {
   }
 
   // Sequential, so that only one full-size bitmap is in memory.
-  async function importPhotos(selection: LocalPhoto[]) {
+  async function importPhotos(selection: ImagePickerAsset[]) {
     // Android's fallback document picker ignores selectionLimit.
     const photos = selection.slice(0, maxPhotoCount);
     if (photos.length < selection.length) {
@@ -68,7 +69,9 @@ export function usePhotoPicker({ maxPhotoCount = 1, onPhotoPicked }: Options) {
           photos.length > 1
             ? `Photo ${photoIndex + 1} of the ${photos.length} you chose`
             : 'That photo';
-        showErrorToast(`${subject} couldn't be added. It may be damaged.`);
+        showErrorToast(
+          `${subject} couldn't be added. It may be damaged or in an unsupported format.`,
+        );
       }
     }
     setPendingPhotoCount(0);

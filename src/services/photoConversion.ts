@@ -1,4 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { ImagePickerAsset } from 'expo-image-picker';
 
 import type { Size } from '../utils/tagGeometry';
 
@@ -7,8 +8,10 @@ const JPEG_QUALITY = 0.85;
 
 export type LocalPhoto = Size & { uri: string };
 
-/** Writes an upright JPEG to the cache directory. The picker can return HEIC, which the API refuses. */
-export async function convertPhoto(photo: LocalPhoto): Promise<LocalPhoto> {
+/** Writes an upright, scaled copy to the cache directory, in a format that the API accepts. */
+export async function convertPhoto(photo: ImagePickerAsset): Promise<LocalPhoto> {
+  // JPEG encoding turns transparent pixels black, whereas the API puts them on white.
+  const format = photo.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const context = ImageManipulator.manipulate(photo.uri);
   const longerEdge = photo.width > photo.height ? 'width' : 'height';
   if (photo[longerEdge] > MAX_EDGE_LENGTH) context.resize({ [longerEdge]: MAX_EDGE_LENGTH });
@@ -16,7 +19,7 @@ export async function convertPhoto(photo: LocalPhoto): Promise<LocalPhoto> {
   // Both objects hold a native bitmap, which would otherwise wait for the garbage collector.
   const image = await context.renderAsync().finally(() => context.release());
   const { uri, width, height } = await image
-    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+    .saveAsync({ format, compress: JPEG_QUALITY })
     .finally(() => image.release());
   return { uri, width, height };
 }

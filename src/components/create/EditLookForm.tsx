@@ -1,8 +1,6 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useTagEditor } from '../../hooks/useTagEditor';
 import { useUpdateLook } from '../../queries/ownLooks';
 import { getLookErrorMessage } from '../../services/api/lookErrorMessage';
@@ -14,9 +12,9 @@ import {
   getCaptionError,
 } from '../../utils/lookEditing';
 import { Button } from '../common/Button';
-import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { FormScrollView } from '../common/FormScrollView';
+import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { CaptionField } from './CaptionField';
 import { TagEditor } from './TagEditor';
 import { TagEditorHeader } from './TagEditorHeader';
@@ -26,10 +24,8 @@ type Props = {
 };
 
 export function EditLookForm({ look }: Props) {
-  const navigation = useStackNavigation();
   const update = useUpdateLook(look.id);
   const [edits, setEdits] = useState<Partial<EditableLook>>({});
-  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
 
   const savedLook = createEditableLook(look);
   const { caption, photos } = { ...savedLook, ...edits };
@@ -42,13 +38,6 @@ export function EditLookForm({ look }: Props) {
       photos: photos.map((photo) => (photo.id === photoId ? { ...photo, tags } : photo)),
     }),
   );
-
-  usePreventRemove(hasChanges && !update.isSuccess, ({ data }) => setExitAction(data.action));
-
-  // Leaves after the render that lifts usePreventRemove.
-  useEffect(() => {
-    if (update.isSuccess) navigation.goBack();
-  }, [navigation, update.isSuccess]);
 
   function handleSave() {
     if (editor.validateTags()) update.mutate(request);
@@ -83,15 +72,11 @@ export function EditLookForm({ look }: Props) {
           onChange={(text) => setEdits({ ...edits, caption: text })}
         />
       </FormScrollView>
-      {exitAction && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="The look will stay as it was."
-          confirmLabel="Discard"
-          onConfirm={() => navigation.dispatch(exitAction)}
-          onClose={() => setExitAction(null)}
-        />
-      )}
+      <UnsavedChangesGuard
+        hasChanges={hasChanges}
+        isSaved={update.isSuccess}
+        message="The look will stay as it was."
+      />
     </>
   );
 }
