@@ -50,6 +50,7 @@ export function VoteButton({ value, onVote, count, viewerVote = null }: Props) {
       style={[
         styles.button,
         hasCount && styles.compactButton,
+        value === 'nothing' && styles.nothingButton,
         { backgroundColor: colors[background] },
       ]}
     >
@@ -79,4 +80,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   compactButton: { minHeight: sizes.touchTarget },
+  // On a 320-point screen an equal share of the row would truncate the longer label.
+  nothingButton: { minWidth: 112 },
 });
