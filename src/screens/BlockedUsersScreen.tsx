@@ -33,7 +33,7 @@ export function BlockedUsersScreen() {
           />
         }
       />
-      <OfflinePill style={{ bottom }} />
+      {query.data && <OfflinePill style={{ bottom }} />}
     </Screen>
   );
 }

@@ -7,13 +7,14 @@ import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ReportGroupList } from '../components/moderation/ReportGroupList';
 import { useBottomPadding } from '../hooks/useBottomPadding';
-import { useOpenReportCount } from '../queries/moderation';
+import { useOpenReportCount, useReportGroups } from '../queries/moderation';
 import { spacing } from '../styles/spacing';
 import type { ReportGroupState } from '../types/api.generated';
 import { formatBadgeCount } from '../utils/format';
 
 export function ModerationScreen() {
   const [state, setState] = useState<ReportGroupState>('open');
+  const query = useReportGroups(state);
   const openCount = useOpenReportCount();
   const bottom = useBottomPadding();
   const tabs = [
@@ -27,8 +28,8 @@ export function ModerationScreen() {
       <View style={styles.tabs}>
         <ChipTabs options={tabs} value={state} onChange={setState} />
       </View>
-      <ReportGroupList key={state} state={state} />
-      <OfflinePill style={{ bottom }} />
+      <ReportGroupList key={state} state={state} query={query} />
+      {query.data && <OfflinePill style={{ bottom }} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { partialMatchKey, type Query } from '@tanstack/react-query';
+import { partialMatchKey } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { createBlock, createReport, deleteBlock } from '../services/api/safetyApi';
@@ -25,17 +25,22 @@ function removeCards(shouldRemove: (look: Look) => boolean): void {
   useFeedLoaderStore.setState({ for_you: { status: 'idle' }, following: { status: 'idle' } });
 }
 
+/** Every record carries its author's id, so this also finds quoted comments and shared looks. */
+async function clearQueriesWithUser(userId: string): Promise<void> {
+  await queryClient.cancelQueries();
+  for (const query of queryClient.getQueryCache().getAll()) {
+    const containsUser = JSON.stringify(query.state.data ?? null).includes(userId);
+    // An open profile stays on screen until it changes to its blocked state.
+    const isOpenProfile = query.isActive() && partialMatchKey(query.queryKey, queryKeys.profiles);
+    // Resetting the query would restore its initialData.
+    if (containsUser && !isOpenProfile) query.setState({ data: undefined, status: 'pending' });
+  }
+}
+
 /** Removes a user's looks, comments, messages and list rows from the feed and the query cache. */
 export async function removeUserContent(userId: string): Promise<void> {
   removeCards((look) => look.creator.id === userId);
-
-  // Every record carries its author's id, so this also finds quoted comments and shared looks.
-  const containsUser = (query: Query) => JSON.stringify(query.state.data ?? null).includes(userId);
-  const isProfile = (query: Query) => partialMatchKey(query.queryKey, queryKeys.profiles);
-  queryClient.removeQueries({ type: 'inactive', predicate: containsUser });
-  // An open profile stays on screen and changes to its blocked state.
-  void queryClient.resetQueries({ predicate: (query) => containsUser(query) && !isProfile(query) });
-
+  await clearQueriesWithUser(userId);
   await refreshQueries(ALL_QUERIES_KEY);
   // Collections stay cached for saving offline, and their covers carry no author.
   await queryClient.refetchQueries({ queryKey: queryKeys.collections, type: 'inactive' });

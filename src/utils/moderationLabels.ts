@@ -32,7 +32,3 @@ export function getStatusLabel({ contentStatus, authorStatus }: ReportGroup): st
   if (authorStatus === 'suspended') return 'Suspended';
   return contentStatus && CONTENT_STATUS_LABELS[contentStatus];
 }
-
-export function getAuthorLabel({ author, authorStatus }: ReportGroup): string {
-  return authorStatus === 'deleted' ? author.handle : `@${author.handle}`;
-}

@@ -13,7 +13,7 @@ export async function blockUser({ db, io }: CoreContext, blockerId: string, bloc
   }
   const userIds = [blockerId, blockedId];
 
-  await db.transaction().execute(async (transaction) => {
+  const isNewBlock = await db.transaction().execute(async (transaction) => {
     // Following and messaging take the same locks, so neither can commit after the block.
     await lockUsers(transaction, userIds);
     await transaction
@@ -22,17 +22,21 @@ export async function blockUser({ db, io }: CoreContext, blockerId: string, bloc
       .where('id', '=', blockedId)
       .where('status', '<>', 'deleted')
       .executeTakeFirstOrThrow(() => new NotFoundError('User', blockedId));
-    await transaction
+    const insertedRows = await transaction
       .insertInto('blocks')
       .values({ blockerId, blockedId })
       .onConflict((conflict) => conflict.doNothing())
+      .returning('blockedId')
       .execute();
     await transaction
       .deleteFrom('follows')
       .where('followerId', 'in', userIds)
       .where('followeeId', 'in', userIds)
       .execute();
+    return insertedRows.length > 0;
   });
+  if (!isNewBlock) return;
+
   io.to(getUserRoom(blockerId)).emit('user:unavailable', { userId: blockedId });
   io.to(getUserRoom(blockedId)).emit('user:unavailable', { userId: blockerId });
 }
@@ -49,6 +53,7 @@ export function getBlockedUserPage(db: Database, blockerId: string, page: PageQu
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')
     .select(userSummaryColumns)
-    .where('blocks.blockerId', '=', blockerId);
+    .where('blocks.blockerId', '=', blockerId)
+    .where('users.status', '<>', 'deleted');
   return getPage(query, { time: 'blocks.createdAt', id: 'blocks.blockedId' }, page);
 }

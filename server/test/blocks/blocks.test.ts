@@ -37,6 +37,15 @@ describe('blocking', () => {
     expect(await listBlockedIds(blocked)).toEqual([]);
   });
 
+  it('omits a deleted account from the list', async () => {
+    const [blocker, blocked] = await createTestUsers(2);
+    await blockUser(blocker, blocked);
+
+    await blocked.api.delete('/me').expect(204);
+
+    expect(await listBlockedIds(blocker)).toEqual([]);
+  });
+
   it('tells the open apps of both users', async () => {
     const [blocker, blocked] = await createTestUsers(2);
     const sockets = [await connectSocket(blocker), await connectSocket(blocked)];

@@ -5,6 +5,7 @@ import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/spacing';
 import type { ModerationHistoryEntry } from '../../types/api.generated';
 import { ACTION_LABELS } from '../../utils/moderationLabels';
+import { formatParticipant } from '../../utils/messages';
 import { AppText } from '../common/AppText';
 
 type Props = {
@@ -17,7 +18,7 @@ export function ModerationHistory({ entries }: Props) {
       {entries.map(({ id, action, moderator, createdAt }) => (
         <View key={id} style={styles.entry}>
           <AppText variant="captionStrong">
-            {ACTION_LABELS[action].result} by @{moderator.handle}
+            {ACTION_LABELS[action].result} by {formatParticipant(moderator)}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {format(createdAt, 'd MMM, HH:mm')}

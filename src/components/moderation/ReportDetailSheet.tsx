@@ -1,7 +1,8 @@
 import { Fragment } from 'react';
 
 import type { ReportGroup } from '../../types/api.generated';
-import { getAuthorLabel, getGroupTitle } from '../../utils/moderationLabels';
+import { getGroupTitle } from '../../utils/moderationLabels';
+import { formatParticipant } from '../../utils/messages';
 import { AppText } from '../common/AppText';
 import { MenuGroup } from '../common/MenuGroup';
 import { Sheet } from '../common/Sheet';
@@ -26,7 +27,7 @@ export function ReportDetailSheet({ group, onClose }: Props) {
 
   return (
     <Sheet title={getGroupTitle(group)} onClose={onClose}>
-      {renderSectionTitle(`From ${getAuthorLabel(group)}, as reported`)}
+      {renderSectionTitle(`From ${formatParticipant(group.author)}, as reported`)}
       <Evidence preview={group.preview} />
       {group.earlierPreviews.map((preview, versionIndex) => (
         <Fragment key={versionIndex}>

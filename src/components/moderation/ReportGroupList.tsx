@@ -2,9 +2,10 @@ import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Clock
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { StyleSheet } from 'react-native';
 
-import { refreshModeration, useReportGroups } from '../../queries/moderation';
+import { refreshModeration } from '../../queries/moderation';
+import type { PagedQuery } from '../../queries/usePagedQuery';
 import { spacing } from '../../styles/spacing';
-import type { ReportGroupState } from '../../types/api.generated';
+import type { ReportGroup, ReportGroupState } from '../../types/api.generated';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { PagedList } from '../common/PagedList';
@@ -27,11 +28,10 @@ const EMPTY_STATES = {
 
 type Props = {
   state: ReportGroupState;
+  query: PagedQuery<ReportGroup>;
 };
 
-export function ReportGroupList({ state }: Props) {
-  const query = useReportGroups(state);
-
+export function ReportGroupList({ state, query }: Props) {
   return (
     <PagedList
       query={query}

@@ -4,6 +4,7 @@ import { spacing } from '../../styles/spacing';
 import type { Report } from '../../types/api.generated';
 import { formatRelativeTime, joinDetails } from '../../utils/format';
 import { REASON_LABELS } from '../../utils/reportLabels';
+import { formatParticipant } from '../../utils/messages';
 import { AppText } from '../common/AppText';
 
 type Props = {
@@ -16,7 +17,7 @@ export function ReportRow({ report }: Props) {
       <AppText variant="label">{REASON_LABELS[report.reason]}</AppText>
       {!!report.note && <AppText selectable>“{report.note}”</AppText>}
       <AppText variant="caption" color="textSecondary">
-        {joinDetails(`@${report.reporter.handle}`, formatRelativeTime(report.createdAt))}
+        {joinDetails(formatParticipant(report.reporter), formatRelativeTime(report.createdAt))}
       </AppText>
     </View>
   );

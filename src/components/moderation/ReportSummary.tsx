@@ -4,8 +4,9 @@ import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/spacing';
 import type { ReportGroup } from '../../types/api.generated';
 import { formatRelativeTime, joinDetails } from '../../utils/format';
-import { getAuthorLabel, getGroupTitle, getStatusLabel } from '../../utils/moderationLabels';
+import { getGroupTitle, getStatusLabel } from '../../utils/moderationLabels';
 import { AppPressable } from '../common/AppPressable';
+import { formatParticipant } from '../../utils/messages';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { EvidenceImage } from './EvidenceImage';
@@ -38,7 +39,7 @@ export function ReportSummary({ group, onPress }: Props) {
           {!!statusLabel && <Badge label={statusLabel} background="accentMuted" />}
         </View>
         <AppText variant="caption" color="textSecondary">
-          {joinDetails(getAuthorLabel(group), formatRelativeTime(group.lastReportedAt))}
+          {joinDetails(formatParticipant(group.author), formatRelativeTime(group.lastReportedAt))}
         </AppText>
         {group.preview && <PreviewExcerpt preview={group.preview} />}
       </View>
