@@ -1,0 +1,113 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { addUser } from '../api/records';
+import { failNextRequest, getRequests } from '../api/requests';
+import { addReportGroup, reportGroups } from '../api/routes/safety';
+import { buildPhoto, buildTag } from '../support/factories';
+import { renderApp } from '../support/renderApp';
+
+function renderConsole() {
+  const user = addUser({ handle: 'robin', role: 'moderator' });
+  return renderApp({ user, route: { name: 'Moderation' } });
+}
+
+async function pressControl(name: string | RegExp, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+function addReportedLook() {
+  const photos = ['https://first.example/a', 'https://second.example/b'].map((url) =>
+    buildPhoto({ tags: [buildTag({ url })] }),
+  );
+  addReportGroup({
+    targetType: 'look',
+    contentStatus: 'under_review',
+    preview: { kind: 'look', caption: '90% off', photos },
+    reportCount: 5,
+  });
+}
+
+it('summarises a look with its status and link hosts', async () => {
+  addReportedLook();
+
+  await renderConsole();
+
+  expect(await screen.findByRole('button', { name: /Look · 5 reports/ })).toHaveTextContent(
+    /Auto-hidden.*90% off.*first\.example, second\.example/,
+  );
+  expect(await screen.findByRole('tab', { name: 'Open 1' })).toBeSelected();
+});
+
+it('opens every photo and link of a look, requested with the session', async () => {
+  addReportedLook();
+  await renderConsole();
+
+  await pressControl(/Look · 5 reports/);
+
+  expect(await screen.findAllByText(/^https:/)).toHaveLength(2);
+  expect(screen.getByLabelText('Photo 2 of 2').props.source).toMatchObject([
+    { headers: { Authorization: expect.stringMatching(/^Bearer [\w-]{36}$/) } },
+  ]);
+});
+
+it('shows a player for a voice comment', async () => {
+  addReportGroup({
+    preview: { kind: 'voice', audioUrl: '/media/evidence-1.m4a', durationSec: 31, waveform: null },
+  });
+
+  await renderConsole();
+
+  expect(await screen.findByRole('button', { name: 'Play voice clip, 0:31' })).toBeOnTheScreen();
+});
+
+it('lists a dismissed report under Resolved with its moderator', async () => {
+  addReportGroup();
+  await renderConsole();
+
+  await pressControl('Dismiss');
+  await screen.findByText('Nothing to review');
+  await pressControl('Resolved', 'tab');
+
+  expect(await screen.findByText('Dismissed by @robin')).toBeOnTheScreen();
+});
+
+it.each([
+  ['hide', 'Hide content', 'Hide'],
+  ['suspend', 'Suspend user', 'Suspend'],
+])('sends %s only after a confirmation', async (action, buttonName, confirmationName) => {
+  const { targetId } = addReportGroup();
+  await renderConsole();
+  await pressControl(buttonName);
+  expect(getRequests('POST /moderation/actions')).toEqual([]);
+
+  await pressControl(confirmationName);
+
+  await screen.findByText('Nothing to review');
+  expect(getRequests('POST /moderation/actions')).toMatchObject([{ body: { targetId, action } }]);
+});
+
+it.each([
+  ['Restore content', 'Content restored by @robin'],
+  ['Lift suspension', 'Suspension lifted by @robin'],
+])('reverses a decision with %s', async (buttonName, expectedText) => {
+  addReportGroup({ availableActions: ['restore', 'unsuspend'] }, 'resolved');
+  await renderConsole();
+  await pressControl('Resolved', 'tab');
+
+  await pressControl(buttonName);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('explains a conflict with another moderator and refreshes the queue', async () => {
+  addReportGroup();
+  await renderConsole();
+  await pressControl('Hide content');
+  reportGroups.clear();
+  failNextRequest('POST /moderation/actions', { status: 409, code: 'moderation_conflict' });
+
+  await pressControl('Hide');
+
+  expect(await screen.findByText(/changed since you opened it/)).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
