@@ -1,7 +1,34 @@
+import type { Locator, Route } from '@playwright/test';
+
 import { captureScreen } from '../support/captureScreen';
 import { getCaptionButton, getLookPhoto } from '../support/feed';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createCollection, getButton, openCollections, openTab } from '../support/social';
+import { startTouch } from '../support/touch';
+
+/** Taps `opener`, and captures its screen while `urlPattern` fails, loads and returns nothing. */
+async function captureStates(
+  opener: Locator,
+  name: string,
+  urlPattern: string,
+  emptyTitle: string,
+) {
+  const page = opener.page();
+  await page.route(urlPattern, (route) => route.fulfill({ status: 503 }));
+  await opener.tap();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, `${name}-error`);
+
+  const pausedRoutes: Route[] = [];
+  await page.route(urlPattern, (route) => pausedRoutes.push(route));
+  await getButton(page, 'Retry').tap();
+  await captureScreen(page, `${name}-loading`);
+
+  await Promise.all(pausedRoutes.map((route) => route.continue()));
+  await page.unroute(urlPattern);
+  await page.getByText(emptyTitle).waitFor();
+  await captureScreen(page, `${name}-empty`);
+}
 
 test('profiles, collections and leaderboard', async ({ api, openApp }) => {
   const page = await openApp(await api.logInDemoUser('mia'));
@@ -57,30 +84,45 @@ test.describe('without demo data', () => {
   test('empty, loading and failed states', async ({ api, openApp }) => {
     const page = await openApp(await api.createUser('mia_fit'));
 
-    for (const [tab, name, urlPattern, emptyTitle] of [
-      ['Leaderboard', 'leaderboard', '**/leaderboard?*', 'No votes yet this week'],
-      ['Profile', 'profile', '**/users/*/looks', 'No looks yet'],
-    ] as const) {
-      await page.route(urlPattern, (route) => route.fulfill({ status: 503 }));
-      await openTab(page, tab);
-      await page.getByText("This didn't load").waitFor();
-      await captureScreen(page, `${name}-error`);
-
-      await page.route(urlPattern, async (route) => {
-        await captureScreen(page, `${name}-loading`);
-        await route.continue();
-      });
-      await getButton(page, 'Retry').tap();
-      await page.getByText(emptyTitle).waitFor();
-      await page.unroute(urlPattern);
-      await captureScreen(page, `${name}-empty`);
-    }
+    const leaderboardTab = page.getByRole('tab', { name: 'Leaderboard' });
+    await captureStates(
+      leaderboardTab,
+      'leaderboard',
+      '**/leaderboard?*',
+      'No votes yet this week',
+    );
+    const profileTab = page.getByRole('tab', { name: 'Profile' });
+    await captureStates(profileTab, 'profile-own', '**/users/*/looks', 'No looks yet');
 
     await openTab(page, 'Collections');
     await captureScreen(page, 'collections-grid-empty');
+    await captureStates(
+      getButton(page, /^Saved/),
+      'collections-looks',
+      '**/collections/*/looks',
+      'Nothing saved here yet',
+    );
+    await getButton(page, 'Back').tap();
     await getButton(page, /^My THINGs/).tap();
     await page.getByText('No THINGs yet').waitFor();
     await captureScreen(page, 'collections-things-empty');
+    await getButton(page, 'Back').tap();
+
+    await captureStates(
+      getButton(page, /Followers/),
+      'people-followers',
+      '**/followers',
+      'No followers yet',
+    );
+    await api.createUser('lena_edit');
+    await getButton(page, 'Find people').tap();
+    await page.getByRole('searchbox').fill('lena');
+    await captureStates(
+      getButton(page, /^@lena_edit/),
+      'profile-other',
+      '**/users/**',
+      'Looks show here',
+    );
   });
 
   test('ties, long text, hidden looks and blocks', async ({ api, server, openApp }) => {
@@ -118,6 +160,11 @@ test.describe('without demo data', () => {
     await getButton(page, 'Save look').tap();
     await page.getByRole('checkbox', { name: 'Saved' }).tap();
     await captureScreen(page, 'collections-picker-long');
+    const touch = await startTouch(page.getByRole('checkbox').nth(3));
+    await touch.moveBy({ y: -190 });
+    await touch.release();
+    await expect(page.getByRole('checkbox').last()).toBeInViewport();
+    await captureScreen(page, 'collections-picker-scrolled');
     await getButton(page, 'Save').tap();
     await openCollections(page);
     await captureScreen(page, 'collections-grid-long');
@@ -127,8 +174,8 @@ test.describe('without demo data', () => {
     await getButton(page, /You/).waitFor();
     await captureScreen(page, 'leaderboard-tie');
 
-    await api.sendRequest(rival, 'PUT', `/users/${viewer.id}/block`);
     await getButton(page, /^@lena_edit/).tap();
+    await api.sendRequest(rival, 'PUT', `/users/${viewer.id}/block`);
     await page.getByText("This account isn't available").waitFor();
     await captureScreen(page, 'profile-unavailable');
 

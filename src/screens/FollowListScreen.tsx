@@ -20,10 +20,10 @@ const RELATION_OPTIONS = [
 ] as const;
 
 const EMPTY_TEXTS = {
-  followers: { title: 'No followers yet', message: 'People who follow this account show here.' },
+  followers: { title: 'No followers yet', message: 'Followers show here, newest first.' },
   following: {
     title: 'Not following anyone yet',
-    message: 'Creators this account follows show here.',
+    message: 'Followed creators show here.',
   },
 };
 

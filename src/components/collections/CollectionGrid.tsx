@@ -7,6 +7,7 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useCollections } from '../../queries/collections';
+import { showSuccessToast } from '../../services/toast';
 import { refreshLookLists } from '../../stores/lookCache';
 import type { Collection, CollectionList, CollectionPreview } from '../../types/api.generated';
 import { ErrorState } from '../common/ErrorState';
@@ -84,7 +85,12 @@ export function CollectionGrid({ header }: Props) {
         contentContainerStyle={gridStyles.content}
         {...refreshProps}
       />
-      {nameSheet.isOpen && <CollectionNameSheet onClose={nameSheet.close} />}
+      {nameSheet.isOpen && (
+        <CollectionNameSheet
+          onSaved={() => showSuccessToast('Collection created')}
+          onClose={nameSheet.close}
+        />
+      )}
     </>
   );
 }

@@ -45,7 +45,9 @@ export function FollowButton({ profile, variant = 'inline' }: Props) {
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
-    paddingHorizontal: 14,
+    minWidth: 80,
+    alignItems: 'center',
+    paddingHorizontal: 10,
     paddingVertical: spacing.sm,
     borderRadius: radii.round,
     backgroundColor: colors.text,
