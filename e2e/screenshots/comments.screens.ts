@@ -48,6 +48,9 @@ test('comments on Look detail', async ({ api, openApp }) => {
   await captureScreen(page, 'comments-detail-top');
 
   await sendComment(page, 'Ordered it. Thank you!');
+  await expect(page.getByRole('article').nth(2)).toBeInViewport();
+  await captureScreen(page, 'comments-detail-sent');
+
   await page
     .getByRole('button', { name: /^Reply to @(?!mia_fit)/ })
     .first()

@@ -15,6 +15,10 @@ export function postComment(api: ApiClient, author: TestUser, lookId: string, bo
 
 export async function openComments(page: Page) {
   await page.getByRole('button', { name: /^Comments/ }).tap();
+  // Acting on a sheet that is still sliding in makes Playwright scroll its container.
+  const composer = page.getByRole('textbox', { name: 'Write a comment' });
+  await expect(composer).toBeInViewport({ ratio: 1 });
+  await composer.hover();
 }
 
 export async function sendComment(page: Page, text: string) {
@@ -29,8 +33,5 @@ export async function waitForClipPreview(page: Page) {
 }
 
 export async function holdMicrophone(page: Page) {
-  const button = page.getByRole('button', { name: 'Record a voice clip' });
-  // Waits until the sheet has stopped moving.
-  await button.hover();
-  return startTouch(button);
+  return startTouch(page.getByRole('button', { name: 'Record a voice clip' }));
 }

@@ -1,8 +1,8 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { postComment, useComments } from '../queries/comments';
-import { updateComposerDraft } from '../stores/composerStore';
+import { cancelEmptyReply, updateComposerDraft } from '../stores/composerStore';
 import type { QuotedComment } from '../types/api.generated';
 import { createQuote } from '../utils/comments';
 import { useOutbox } from './useOutbox';
@@ -17,6 +17,8 @@ export function useCommentThread(lookId: string, creatorId: string) {
     (request, replyToCommentId) => postComment(lookId, { ...request, replyToCommentId }),
     query.data,
   );
+
+  useEffect(() => () => cancelEmptyReply(threadKey), [threadKey]);
 
   function startReply(comment: QuotedComment) {
     updateComposerDraft(threadKey, { quote: createQuote(comment) });

@@ -6,6 +6,7 @@ import { createComment, deleteComment, getCommentPage } from '../services/api/co
 import { queryClient, refreshQueries } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import { updateCachedLook } from '../stores/lookCache';
+import { stopClip } from '../stores/playbackStore';
 import type { Comment, CreateCommentRequest } from '../types/api.generated';
 import { type PagedData, usePagedQuery } from './usePagedQuery';
 
@@ -17,6 +18,11 @@ function getCountKey(lookId: string) {
 function setCommentCount(lookId: string, commentCount: number): void {
   queryClient.setQueryData(getCountKey(lookId), commentCount);
   updateCachedLook(lookId, (look) => ({ ...look, commentCount }));
+}
+
+function findCachedComment(lookId: string, commentId: string): Comment | undefined {
+  const data = queryClient.getQueryData<PagedData<Comment>>(queryKeys.comments(lookId));
+  return data?.pages.flatMap(({ items }) => items).find(({ id }) => id === commentId);
 }
 
 function updateCachedPages(
@@ -31,11 +37,11 @@ function updateCachedPages(
 
 /** The viewer's own comment arrives twice, as a response and as an event, in either order. */
 function addCachedComment(comment: Comment): void {
-  const { lookId } = comment;
-  const queryKey = queryKeys.comments(lookId);
-  const state = queryClient.getQueryState<PagedData<Comment>>(queryKey);
-  if (state?.data?.pages.some(({ items }) => items.some(({ id }) => id === comment.id))) return;
+  const { id, lookId } = comment;
+  if (findCachedComment(lookId, id)) return;
 
+  const queryKey = queryKeys.comments(lookId);
+  const state = queryClient.getQueryState(queryKey);
   const commentCount = queryClient.getQueryData<number>(getCountKey(lookId));
   if (commentCount !== undefined) setCommentCount(lookId, commentCount + 1);
   updateCachedPages(lookId, (items, pageIndex) => (pageIndex === 0 ? [comment, ...items] : items));
@@ -45,6 +51,7 @@ function addCachedComment(comment: Comment): void {
 
 /** The refetch corrects the count, and the replies that quoted the comment. */
 function removeCachedComment(lookId: string, commentId: string): void {
+  stopClip(findCachedComment(lookId, commentId)?.audioUrl);
   updateCachedPages(lookId, (items) => items.filter(({ id }) => id !== commentId));
   void refreshQueries(queryKeys.comments(lookId));
 }

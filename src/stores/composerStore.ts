@@ -61,6 +61,12 @@ export function updateComposerDraft(threadKey: string, changes: Partial<Draft>):
   });
 }
 
+/** Removes the quote of a reply that has no text and no clip. */
+export function cancelEmptyReply(threadKey: string): void {
+  const draft = useComposerStore.getState().drafts[threadKey];
+  if (draft && !draft.text && !draft.clip) updateComposerDraft(threadKey, { quote: null });
+}
+
 export async function discardDraftClip(threadKey: string, clip: RecordedClip): Promise<void> {
   updateComposerDraft(threadKey, { clip: null });
   await getAppServices().fileStorage.deleteFile(clip.path);

@@ -38,6 +38,11 @@ export function stopPlayback(): void {
   usePlaybackStore.setState(IDLE_PLAYBACK);
 }
 
+/** Stops the playback only if `audioUrl` is the loaded clip. */
+export function stopClip(audioUrl: string | null | undefined): void {
+  if (audioUrl && audioUrl === usePlaybackStore.getState().audioUrl) stopPlayback();
+}
+
 function failPlayback(): void {
   stopPlayback();
   showErrorToast(

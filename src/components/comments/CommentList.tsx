@@ -38,6 +38,7 @@ export function CommentList({ ref, thread, header, isReadOnly = false }: Props) 
       <PagedList
         ref={ref}
         query={query}
+        tabIndex={0}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => (

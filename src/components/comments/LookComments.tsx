@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCommentThread } from '../../hooks/useCommentThread';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/spacing';
 import type { Comment, Look } from '../../types/api.generated';
 import { formatCommentsTitle } from '../../utils/comments';
@@ -40,12 +41,15 @@ export function LookComments({ look, header }: Props) {
 
   return (
     <ComposerKeyboardView>
-      <CommentList ref={listRef} thread={thread} header={listHeader} isReadOnly={isReadOnly} />
+      <View style={styles.list}>
+        <CommentList ref={listRef} thread={thread} header={listHeader} isReadOnly={isReadOnly} />
+      </View>
       {!isReadOnly && <CommentComposer thread={thread} onSubmitted={scrollToComments} />}
     </ComposerKeyboardView>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1, borderBottomWidth: 1, borderBottomColor: colors.border },
   title: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 });

@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useFileUri } from '../../hooks/useFileUri';
 import type { RecordedClip } from '../../stores/composerStore';
-import { stopPlayback, usePlaybackStore } from '../../stores/playbackStore';
+import { stopClip } from '../../stores/playbackStore';
 import { VoicePlayer } from './VoicePlayer';
 
 type Props = {
@@ -16,12 +16,7 @@ export function RecordedClipPlayer({ clip, style }: Props) {
   const audioUrl = useFileUri(clip.path) ?? null;
 
   // Sending or discarding the clip unmounts this player and deletes its file.
-  useEffect(
-    () => () => {
-      if (audioUrl && usePlaybackStore.getState().audioUrl === audioUrl) stopPlayback();
-    },
-    [audioUrl],
-  );
+  useEffect(() => () => stopClip(audioUrl), [audioUrl]);
 
   return <VoicePlayer clip={{ ...clip, audioUrl }} style={style} />;
 }

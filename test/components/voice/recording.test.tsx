@@ -1,0 +1,185 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setAudioModeAsync } from 'expo-audio';
+import { Linking } from 'react-native';
+
+import { addLook } from '../../api/records';
+import { pressButton } from '../../support/actions';
+import {
+  advanceRecording,
+  pressMicrophone,
+  recordClip,
+  releaseMicrophone,
+  renderCommentsSheet,
+  waitForPlayer,
+} from '../../support/comments';
+import { storedFiles } from '../../support/deviceServices';
+import { setAppState } from '../../support/mocks/appState';
+import { mockAudio } from '../../support/mocks/expoAudio';
+
+const TAP_DURATION_MS = 80;
+
+beforeEach(async () => {
+  addLook();
+  await renderCommentsSheet();
+});
+
+describe('recording', () => {
+  it('requests metered mono AAC in MP4, for at most 60 s', async () => {
+    await recordClip(3);
+
+    expect(mockAudio.recorder.prepareToRecordAsync).toHaveBeenCalledWith(
+      expect.objectContaining({
+        extension: '.m4a',
+        numberOfChannels: 1,
+        isMeteringEnabled: true,
+        android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
+        ios: expect.objectContaining({ outputFormat: 'aac ' }),
+      }),
+    );
+    expect(mockAudio.recorder.record).toHaveBeenCalledWith({ forDuration: 60 });
+  });
+
+  it('allows recording only meanwhile, and always plays in silent mode', async () => {
+    await recordClip(3);
+
+    expect(jest.mocked(setAudioModeAsync).mock.calls).toMatchObject([
+      [{ allowsRecording: true, playsInSilentMode: true }],
+      [{ allowsRecording: false, playsInSilentMode: true, shouldRouteThroughEarpiece: false }],
+    ]);
+  });
+
+  it('runs while the button is held, and shows a preview on release', async () => {
+    await pressMicrophone();
+    await advanceRecording(23);
+    expect(screen.getByText('Release to preview')).toBeVisible();
+
+    await releaseMicrophone();
+
+    await waitForPlayer(23);
+    expect(mockAudio.recorder.isRecording).toBe(false);
+  });
+
+  it('runs from one tap to the next', async () => {
+    await pressMicrophone();
+    await releaseMicrophone(TAP_DURATION_MS);
+    await advanceRecording(5);
+    expect(screen.getByText('Tap stop to preview')).toBeVisible();
+
+    await pressMicrophone();
+
+    await waitForPlayer(5);
+  });
+
+  it('starts and stops through the screen reader', async () => {
+    const event = { nativeEvent: { actionName: 'activate' } };
+    fireEvent(await screen.findByLabelText('Record a voice clip'), 'accessibilityAction', event);
+    await advanceRecording(4);
+
+    fireEvent(screen.getByLabelText('Stop recording'), 'accessibilityAction', event);
+
+    await waitForPlayer(4);
+  });
+
+  it('counts down, stops by itself and shows 1:00', async () => {
+    await pressMicrophone();
+    await advanceRecording(58.2);
+    expect(screen.getByText(/2 seconds left/)).toBeVisible();
+
+    await mockAudio.recorder.advanceTo(75);
+
+    await waitForPlayer(60);
+  });
+
+  it('keeps nothing under 1 s, and says so', async () => {
+    await pressMicrophone();
+    await advanceRecording(0.6);
+
+    await releaseMicrophone();
+
+    expect(await screen.findByText(/Too short/)).toBeVisible();
+    expect(storedFiles.size).toBe(0);
+  });
+
+  it('turns the microphone off when the release comes before the recorder is ready', async () => {
+    const prepare = mockAudio.recorder.prepareToRecordAsync;
+    let finishPreparing;
+    prepare.mockImplementationOnce(() =>
+      new Promise((resolve) => (finishPreparing = resolve)).then(prepare),
+    );
+    await pressMicrophone();
+    await releaseMicrophone();
+
+    finishPreparing();
+
+    expect(await screen.findByText(/Too short/)).toBeVisible();
+    expect(mockAudio.recorder.isRecording).toBe(false);
+  });
+
+  it('deletes the file on Discard', async () => {
+    await recordClip(3);
+
+    await pressButton('Discard');
+
+    await waitFor(() => expect(storedFiles.size).toBe(0));
+    expect(screen.getByLabelText('Record a voice clip')).toBeVisible();
+  });
+});
+
+describe('an interruption', () => {
+  it.each([
+    ['leaving the app', () => setAppState('background')],
+    ['a call that pauses the recorder', () => (mockAudio.recorder.isRecording = false)],
+    ['closing the sheet', () => pressButton('Close').then(() => pressButton('Comments'))],
+  ])('by %s stops the recording and keeps it', async (_description, interruptRecording) => {
+    await pressMicrophone();
+    await advanceRecording(7);
+
+    await interruptRecording();
+
+    await waitForPlayer(7);
+    expect(mockAudio.recorder.stop).toHaveBeenCalledTimes(1);
+  });
+
+  it('by a recorder error is reported, and the next recording works', async () => {
+    await pressMicrophone();
+
+    await act(async () => mockAudio.recorder.emitStatus({ hasError: true, url: null }));
+
+    expect(await screen.findByText(/That didn't record/)).toBeVisible();
+    await releaseMicrophone();
+    await recordClip(2);
+  });
+});
+
+describe('the microphone permission', () => {
+  it('does not record on the press that showed the prompt', async () => {
+    mockAudio.permission = 'undetermined';
+
+    await pressMicrophone();
+
+    expect(await screen.findByText(/Microphone is on/)).toBeVisible();
+    expect(mockAudio.recorder.record).not.toHaveBeenCalled();
+  });
+
+  it('offers Open Settings when it is denied', async () => {
+    mockAudio.permission = 'denied';
+    await pressMicrophone();
+
+    await pressButton('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(mockAudio.recorder.record).not.toHaveBeenCalled();
+  });
+
+  it('removes its notice when the user returns from granting it', async () => {
+    mockAudio.permission = 'denied';
+    await pressMicrophone();
+    const notice = await screen.findByText('Microphone is off');
+
+    await setAppState('background');
+    mockAudio.permission = 'granted';
+    await setAppState('active');
+
+    await waitFor(() => expect(notice).not.toBeOnTheScreen());
+  });
+});

@@ -1,0 +1,37 @@
+import fc from 'fast-check';
+
+import { convertDecibelsToLevel, createWaveform, resampleLevels } from '../../src/utils/waveform';
+
+describe('createWaveform', () => {
+  it('turns any meter readings into the 40 integers from 0 to 100 that the API accepts', () => {
+    const readings = fc.array(fc.option(fc.double({ noNaN: true }), { nil: undefined }), {
+      maxLength: 700,
+      size: 'max',
+    });
+
+    fc.assert(
+      fc.property(readings, (decibels) => {
+        const waveform = createWaveform(decibels.map(convertDecibelsToLevel));
+        expect(
+          waveform.filter((level) => Number.isInteger(level) && level >= 0 && level <= 100),
+        ).toHaveLength(40);
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it('scales speech to full height, and leaves room noise low', () => {
+    expect(Math.max(...createWaveform([10, 50]))).toBe(100);
+    expect(Math.max(...createWaveform([2, 4]))).toBe(10);
+  });
+});
+
+describe('resampleLevels', () => {
+  it.each([
+    [[10, 30, 50, 70], 2, [20, 60]],
+    [[10, 30], 4, [10, 10, 30, 30]],
+    [[], 2, [0, 0]],
+  ])('turns %j into %i levels', (levels, levelCount, expectedLevels) => {
+    expect(resampleLevels(levels, levelCount)).toEqual(expectedLevels);
+  });
+});
