@@ -40,7 +40,7 @@ test('Create look, Edit look and Delete look', async ({ api, openApp }) => {
     { x: 0.42, y: 0.45 },
     { 'Product name': 'Cotton trench', Coupon: 'SPRING-10' },
   );
-  await tapPhoto(page, { x: 0.55, y: 0.78 });
+  await tapPhoto(page, { x: 0.58, y: 0.66 });
   await fillTagForm(page, {
     Link: 'http://shop.test',
     'Product name': 'Straight jeans',
@@ -64,6 +64,13 @@ test('Create look, Edit look and Delete look', async ({ api, openApp }) => {
   await tapButton('Publish');
   await expect(page.getByText("Photo 3 of 3 didn't upload")).toBeVisible();
   await captureScreen(page, 'create-upload-failed');
+
+  await page.route('**/media', (route) =>
+    route.fulfill({ status: 400, json: { error: { code: 'image_corrupt' } } }),
+  );
+  await tapButton('Retry');
+  await expect(page.getByText("Photo 3 of 3 can't be used")).toBeVisible();
+  await captureScreen(page, 'create-photo-refused');
 
   await page.route('**/media', () => {});
   await tapButton('Retry');

@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '../components/common/Button';
 import { FormScrollView } from '../components/common/FormScrollView';
 import { Screen } from '../components/common/Screen';
+import { ScreenFooter } from '../components/common/ScreenFooter';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { CaptionField } from '../components/create/CaptionField';
 import { DiscardDraftButton } from '../components/create/DiscardDraftButton';
@@ -30,17 +32,13 @@ export function NewLookScreen({ navigation }: ScreenProps<'NewLook'>) {
     return navigation.addListener('beforeRemove', () => showSuccessToast('Draft saved'));
   }, [isEmpty, isLocked, navigation]);
 
+  function handleNext() {
+    Keyboard.dismiss();
+    navigation.navigate('TagProducts');
+  }
+
   // While the tagging screen covers this one, it shows the status.
   if (isLocked && isFocused) return <PublishStatus photos={photos} />;
-
-  const nextButton = (
-    <Button
-      label="Next: tag products"
-      isLoading={picker.pendingPhotoCount > 0}
-      isDisabled={photos.length === 0 || getCaptionError(caption) !== undefined}
-      onPress={() => navigation.navigate('TagProducts')}
-    />
-  );
 
   return (
     <Screen>
@@ -51,10 +49,18 @@ export function NewLookScreen({ navigation }: ScreenProps<'NewLook'>) {
         actions={!isEmpty && picker.pendingPhotoCount === 0 && <DiscardDraftButton />}
       />
       <StepIndicator stepNumber={1} />
-      <FormScrollView footer={nextButton}>
+      <FormScrollView>
         <DraftPhotoGrid photos={photos} picker={picker} />
         <CaptionField caption={caption} onChange={setDraftCaption} />
       </FormScrollView>
+      <ScreenFooter>
+        <Button
+          label="Next: tag products"
+          isLoading={picker.pendingPhotoCount > 0}
+          isDisabled={photos.length === 0 || getCaptionError(caption) !== undefined}
+          onPress={handleNext}
+        />
+      </ScreenFooter>
     </Screen>
   );
 }

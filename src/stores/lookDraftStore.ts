@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { getAppServices } from '../services/appServices';
 import type { LocalPhoto } from '../services/photoConversion';
-import { draftTagSchema } from '../utils/lookEditing';
+import { draftTagSchema, MAX_PHOTO_COUNT } from '../utils/lookEditing';
 import { moveItem } from '../utils/photoGrid';
 import { createUserStore } from './createUserStore';
 import { saveUserFile } from './userFiles';
@@ -57,6 +57,10 @@ export function setDraftCaption(caption: string): void {
 }
 
 export async function addDraftPhoto({ uri, width, height }: LocalPhoto): Promise<void> {
+  // An import that outlived its screen can fill the draft while another one runs.
+  if (useLookDraftStore.getState().photos.length >= MAX_PHOTO_COUNT) {
+    throw new Error(`Cannot add uri ${uri}: the draft has ${MAX_PHOTO_COUNT} photos`);
+  }
   const path = await saveUserFile(uri, 'jpg');
   updatePhotos((photos) => [
     ...photos,

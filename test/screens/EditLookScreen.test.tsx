@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addLook, addUser, looks } from '../api/records';
 import { failNextRequest, getRequests } from '../api/requests';
-import { fillFields, pressButton, waitForOwnLook } from '../support/createLook';
+import { pressButton } from '../support/actions';
+import { fillFields, waitForOwnLook } from '../support/createLook';
 import { buildPhoto, buildTag } from '../support/factories';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { pressButton } from '../support/actions';
 import {
   addTag,
   fillFields,
   fireGesture,
   getUploadedUris,
-  pressButton,
   renderNewLook,
   renderTagging,
   waitForOwnLook,
@@ -99,7 +99,7 @@ describe('camera', () => {
     setCameraAllowed(false);
     await renderNewLook();
     await pressButton('Camera');
-    await screen.findByText('Camera is off');
+    await screen.findByText('Camera access is off');
   }
 
   it('is disabled, with a link to Settings, when its permission is denied', async () => {

@@ -1,12 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { getRequests } from '../api/requests';
+import { pressButton, pressControl } from '../support/actions';
 import {
   addTag,
   fillFields,
   fireGesture,
-  pressButton,
   renderTagging,
   waitForOwnLook,
 } from '../support/createLook';
@@ -18,10 +18,6 @@ async function publishAndGetTags() {
   await pressButton('Publish');
   await waitForOwnLook();
   return getRequests('POST /looks')[0].body.photos.flatMap(({ tags }) => tags);
-}
-
-async function selectPhoto(name: RegExp) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
 }
 
 describe('dots', () => {
@@ -132,10 +128,10 @@ describe('tag form', () => {
 
 it('refuses Publish and opens the invalid tag of another photo', async () => {
   await renderTagging(['1.jpg', '2.jpg']);
-  await selectPhoto(/^Photo 2/);
+  await pressControl('tab', /^Photo 2/);
   await addTag('Knot tee', { Link: 'http://shop.test' });
   await pressButton('Close');
-  await selectPhoto(/^Photo 1/);
+  await pressControl('tab', /^Photo 1/);
 
   await pressButton('Publish');
 

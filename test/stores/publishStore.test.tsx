@@ -4,13 +4,8 @@ import { useLookDraftStore } from '../../src/stores/lookDraftStore';
 import { startSession } from '../../src/stores/sessionStore';
 import { addLook, addSession, addUser, looks, media, users } from '../api/records';
 import { failNextRequest, failRequests, getRequests, pauseRequests } from '../api/requests';
-import {
-  addTag,
-  getUploadedUris,
-  pressButton,
-  renderTagging,
-  waitForOwnLook,
-} from '../support/createLook';
+import { pressButton } from '../support/actions';
+import { addTag, getUploadedUris, renderTagging, waitForOwnLook } from '../support/createLook';
 import { storedFiles } from '../support/deviceServices';
 import { buildPhoto } from '../support/factories';
 import { getCurrentRoute, navigateTo, restartApp, setOnline } from '../support/renderApp';

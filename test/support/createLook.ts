@@ -1,19 +1,15 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { addUser } from '../api/records';
 import { getRequests } from '../api/requests';
+import { fillField, pressButton } from './actions';
 import { setPickedPhotos } from './mocks/expoImagePicker';
 import { renderApp } from './renderApp';
 
-export async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 export async function fillFields(textByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textByLabel)) {
-    const input = await screen.findByLabelText(label);
-    await act(async () => fireEvent.changeText(input, text));
+    await fillField(label, text);
   }
 }
 

@@ -65,8 +65,8 @@ export function DraftPhotoGrid({ photos, picker }: Props) {
       {picker.isCameraDenied && (
         <PermissionNotice
           icon={CameraSlashIcon}
-          title="Camera is off"
-          message="Allow it in Settings to photograph a look."
+          title="Camera access is off"
+          message="Turn it on to photograph a look, or choose from your gallery."
         />
       )}
     </View>

@@ -10,7 +10,7 @@ import { useTileDrag } from '../../hooks/useTileDrag';
 import { moveDraftPhoto, removeDraftPhoto } from '../../stores/lookDraftStore';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/spacing';
-import { formatQuantity } from '../../utils/format';
+import { formatQuantity, joinDetails } from '../../utils/format';
 import type { Size } from '../../utils/tagGeometry';
 import { AppPressable } from '../common/AppPressable';
 import { Badge } from '../common/Badge';
@@ -37,6 +37,7 @@ export function DraftPhotoTile({ photo, photoIndex, photoCount, size, displayOrd
     onMove: moveDraftPhoto,
   });
   const photoNumber = photoIndex + 1;
+  const isCover = photoIndex === 0;
   const tagCount = photo.tags.length;
 
   function handleRemove() {
@@ -50,12 +51,17 @@ export function DraftPhotoTile({ photo, photoIndex, photoCount, size, displayOrd
       <GestureDetector gesture={gesture.withTestId(`drag-photo-${photoNumber}`)}>
         <Animated.View style={[styles.tile, size, positionStyle]}>
           <AppPressable
-            aria-label={`Photo ${photoNumber} of ${photoCount}`}
+            aria-label={joinDetails(
+              `Photo ${photoNumber} of ${photoCount}`,
+              isCover ? 'Cover' : null,
+            )}
             accessibilityHint="Opens options to move or remove it"
             onPress={menuSheet.open}
           >
             <PhotoPreview photo={photo} style={[styles.photo, size]} />
-            {photoIndex === 0 && <Badge label="Cover" style={styles.coverBadge} />}
+          </AppPressable>
+          <View aria-hidden style={styles.badges}>
+            {isCover && <Badge label="Cover" style={styles.coverBadge} />}
             {tagCount > 0 && (
               <Badge
                 icon={TagIcon}
@@ -64,7 +70,7 @@ export function DraftPhotoTile({ photo, photoIndex, photoCount, size, displayOrd
                 style={styles.tagBadge}
               />
             )}
-          </AppPressable>
+          </View>
           <AppPressable
             aria-label={`Remove photo ${photoNumber}`}
             onPress={handleRemove}
@@ -100,6 +106,7 @@ export function DraftPhotoTile({ photo, photoIndex, photoCount, size, displayOrd
 const styles = StyleSheet.create({
   tile: { position: 'absolute', top: 0, left: 0 },
   photo: { borderRadius: radii.tile },
+  badges: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   coverBadge: { position: 'absolute', bottom: 6, left: 6 },
   tagBadge: { position: 'absolute', top: 7, left: 6 },
   removeTarget: {

@@ -14,6 +14,7 @@ import {
 import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { FormScrollView } from '../common/FormScrollView';
+import { ScreenFooter } from '../common/ScreenFooter';
 import { UnsavedChangesGuard } from '../common/UnsavedChangesGuard';
 import { CaptionField } from './CaptionField';
 import { TagEditor } from './TagEditor';
@@ -43,27 +44,10 @@ export function EditLookForm({ look }: Props) {
     if (editor.validateTags()) update.mutate(request);
   }
 
-  const footer = (
-    <>
-      {update.isError && (
-        <ErrorBanner
-          title="Your changes weren't saved"
-          message={getLookErrorMessage(update.error, photos)}
-        />
-      )}
-      <Button
-        label="Save changes"
-        isLoading={update.isPending}
-        isDisabled={!hasChanges || getCaptionError(caption) !== undefined}
-        onPress={handleSave}
-      />
-    </>
-  );
-
   return (
     <>
       <TagEditorHeader title="Edit look" editor={editor} />
-      <FormScrollView footer={footer}>
+      <FormScrollView>
         <View style={styles.editor}>
           <TagEditor editor={editor} />
         </View>
@@ -72,6 +56,20 @@ export function EditLookForm({ look }: Props) {
           onChange={(text) => setEdits({ ...edits, caption: text })}
         />
       </FormScrollView>
+      <ScreenFooter>
+        {update.isError && (
+          <ErrorBanner
+            title="Your changes weren't saved"
+            message={getLookErrorMessage(update.error, photos)}
+          />
+        )}
+        <Button
+          label="Save changes"
+          isLoading={update.isPending}
+          isDisabled={!hasChanges || getCaptionError(caption) !== undefined}
+          onPress={handleSave}
+        />
+      </ScreenFooter>
       <UnsavedChangesGuard
         hasChanges={hasChanges}
         isSaved={update.isSuccess}
@@ -82,5 +80,5 @@ export function EditLookForm({ look }: Props) {
 }
 
 const styles = StyleSheet.create({
-  editor: { flexGrow: 1, minHeight: 380 },
+  editor: { flexGrow: 1, minHeight: 330 },
 });

@@ -30,7 +30,7 @@ export function TagCanvas({ photo, container, editor }: Props) {
 
   return (
     <>
-      <GestureDetector gesture={tapGesture}>
+      <GestureDetector gesture={tapGesture} touchAction="pan-y">
         <View accessible role="img" aria-label="Photo to tag" style={[styles.frame, frame]}>
           <PhotoPreview photo={photo} style={styles.photo} />
         </View>
