@@ -50,7 +50,8 @@ export function CommunityRulesScreen() {
       <FormScrollView>
         <MenuGroup>
           {RULES.map(({ icon, title, text }) => (
-            <View key={title} style={styles.rule}>
+            // Focusable, so that a hardware keyboard can scroll the list.
+            <View key={title} tabIndex={0} style={styles.rule}>
               <IconCircle icon={icon} background="accentMuted" />
               <View style={styles.ruleText}>
                 <AppText role="heading" variant="bodyStrong">

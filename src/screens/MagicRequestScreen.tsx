@@ -28,8 +28,7 @@ const TEXT_BY_PURPOSE = {
 
 export function MagicRequestScreen({ navigation, route }: ScreenProps<'MagicRequest'>) {
   const { purpose } = route.params;
-  const { title, message } = TEXT_BY_PURPOSE[purpose];
-  const isSignedIn = use(CurrentUserContext) !== null;
+  const user = use(CurrentUserContext);
   const form = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: route.params.email },
@@ -43,14 +42,22 @@ export function MagicRequestScreen({ navigation, route }: ScreenProps<'MagicRequ
     <Screen>
       <ScreenHeader />
       <FormScrollView>
-        <FormIntro title={isSignedIn ? "Confirm it's you" : title} message={message} />
-        <EmailField
-          control={form.control}
-          name="email"
-          readOnly={isSignedIn}
-          returnKeyType="send"
-          onSubmitEditing={submit}
-        />
+        {user ? (
+          <FormIntro
+            title="Confirm it's you"
+            message={`We'll send a link and a code to ${user.email}. Use either one, then choose a new password.`}
+          />
+        ) : (
+          <>
+            <FormIntro {...TEXT_BY_PURPOSE[purpose]} />
+            <EmailField
+              control={form.control}
+              name="email"
+              returnKeyType="send"
+              onSubmitEditing={submit}
+            />
+          </>
+        )}
         {!!errorMessage && <ErrorText message={errorMessage} />}
         <Button label="Send the e-mail" isLoading={isPending} onPress={submit} />
       </FormScrollView>

@@ -5,7 +5,7 @@ import { useQueueStore } from './queueStore';
 /** Names, in the user's words, each kind of data that exists only on this device. */
 export function listUnsentData(): string[] {
   return [
-    useQueueStore.getState().entries.length > 0 && 'Votes, saves or follows waiting to be sent',
+    useQueueStore.getState().entries.length > 0 && 'Unsent votes, saves or follows',
     hasLookDraft() && 'Your draft look',
     hasComposerDrafts() && 'Unsent comments or messages',
   ].filter((description) => description !== false);

@@ -1,8 +1,6 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { simpleParser, type ParsedMail } from 'mailparser';
-import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
+import type { SMTPServerOptions } from 'smtp-server';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { startSmtpInbox } from '../../dev/smtpInbox.js';
 import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 import { expectError } from '../support/assertions.js';
 import {
@@ -18,41 +16,31 @@ const SMTP_PASSWORD = 'p@ss word';
 
 /** Starts a local SMTP server, and an API instance that sends to it with the production mailer. */
 async function startMailServers(smtpOptions: SMTPServerOptions = {}) {
-  const receivedEmails: ParsedMail[] = [];
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
+  const inbox = await startSmtpInbox({
+    authOptional: false,
     onAuth: ({ username, password }, _session, callback) =>
       callback(null, { user: password === SMTP_PASSWORD ? username : undefined }),
-    onData: (stream, _session, callback) =>
-      simpleParser(stream, (error, email) => {
-        receivedEmails.push(email);
-        callback(error);
-      }),
     ...smtpOptions,
   });
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-  const stopSmtpServer = () => new Promise<void>((resolve) => smtpServer.close(resolve));
-  onTestFinished(stopSmtpServer);
+  onTestFinished(inbox.stop);
 
-  const { port } = smtpServer.server.address() as AddressInfo;
-  const smtpUrl = `smtp://swingtag:${encodeURIComponent(SMTP_PASSWORD)}@127.0.0.1:${port}`;
+  const smtpUrl = inbox.url.replace('//', `//swingtag:${encodeURIComponent(SMTP_PASSWORD)}@`);
   const mailer = createSmtpMailer({ smtpUrl, mailFrom: testEnvironment.MAIL_FROM });
   const { api, context } = await startServerInstance({ mailer });
   context.logger.level = 'silent';
   const requestOverSmtp = (email: string) => api.post('/auth/magic').send({ email });
-  return { receivedEmails, requestOverSmtp, stopSmtpServer };
+  return { inbox, requestOverSmtp };
 }
 
 describe('the SMTP mailer', () => {
   it('delivers a magic e-mail whose link signs in', async () => {
-    const { receivedEmails, requestOverSmtp } = await startMailServers();
+    const { inbox, requestOverSmtp } = await startMailServers();
     const email = generateEmail();
 
     await requestOverSmtp(email).expect(202);
 
-    const { token, code } = parseMagicEmail(receivedEmails[0]!.text!);
-    expect(receivedEmails).toMatchObject([
+    const { token, code } = parseMagicEmail(inbox.emails[0]!.text!);
+    expect(inbox.emails).toMatchObject([
       {
         from: { value: [{ name: 'Swingtag', address: 'hello@swingtag.example' }] },
         to: { text: email },
@@ -64,9 +52,9 @@ describe('the SMTP mailer', () => {
   });
 
   it('answers 503 and keeps no token when the SMTP server is unreachable', async () => {
-    const { requestOverSmtp, stopSmtpServer } = await startMailServers();
+    const { inbox, requestOverSmtp } = await startMailServers();
     const email = generateEmail();
-    await stopSmtpServer();
+    await inbox.stop();
 
     expectError(await requestOverSmtp(email), 503, 'mail_unavailable');
     expect(await listMagicTokens(email)).toEqual([]);

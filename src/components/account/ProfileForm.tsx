@@ -9,6 +9,7 @@ import { FormScrollView } from '../common/FormScrollView';
 import { FormTextField } from '../common/FormTextField';
 import { AvatarPicker } from './AvatarPicker';
 import { HandleField } from './HandleField';
+import { StickyFooter } from './StickyFooter';
 
 type Props = ReturnType<typeof useProfileForm> & {
   submitLabel: string;
@@ -21,41 +22,36 @@ export function ProfileForm({ form, submission, submitLabel }: Props) {
   const { field: newAvatar } = useController({ control, name: 'newAvatarUri' });
 
   return (
-    <FormScrollView
-      footer={
-        <>
-          {!!submission.errorMessage && <ErrorText message={submission.errorMessage} />}
-          <Button
-            label={submitLabel}
-            isLoading={submission.isPending}
-            onPress={submission.submit}
-          />
-        </>
-      }
-    >
-      <AvatarPicker
-        handle={handle}
-        avatarUrl={newAvatar.value === undefined ? user.avatarUrl : newAvatar.value}
-        onChange={newAvatar.onChange}
-      />
-      <HandleField control={control} onSubmitEditing={() => form.setFocus('displayName')} />
-      <FormTextField
-        control={control}
-        name="displayName"
-        label="Display name"
-        autoCapitalize="words"
-        autoComplete="name"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('bio')}
-      />
-      <FormTextField
-        control={control}
-        name="bio"
-        label="Bio (optional)"
-        maxCharacterCount={MAX_BIO_LENGTH}
-        multiline
-      />
-    </FormScrollView>
+    <>
+      <FormScrollView>
+        <AvatarPicker
+          handle={handle}
+          avatarUrl={newAvatar.value === undefined ? user.avatarUrl : newAvatar.value}
+          onChange={newAvatar.onChange}
+        />
+        <HandleField control={control} onSubmitEditing={() => form.setFocus('displayName')} />
+        <FormTextField
+          control={control}
+          name="displayName"
+          label="Display name"
+          autoCapitalize="words"
+          autoComplete="name"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('bio')}
+        />
+        <FormTextField
+          control={control}
+          name="bio"
+          label="Bio (optional)"
+          maxCharacterCount={MAX_BIO_LENGTH}
+          multiline
+        />
+      </FormScrollView>
+      <StickyFooter>
+        {!!submission.errorMessage && <ErrorText message={submission.errorMessage} />}
+        <Button label={submitLabel} isLoading={submission.isPending} onPress={submission.submit} />
+      </StickyFooter>
+    </>
   );
 }

@@ -2,7 +2,7 @@ import type { Icon } from 'phosphor-react-native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 
 import { colors } from '../../styles/colors';
-import { formatCount } from '../../utils/format';
+import { formatBadgeCount } from '../../utils/format';
 import { Badge } from '../common/Badge';
 import { MenuRow } from '../common/MenuRow';
 
@@ -17,7 +17,7 @@ type Props = {
 export function NavigationRow({ badgeCount = 0, ...props }: Props) {
   const trailing =
     badgeCount > 0 ? (
-      <Badge label={formatCount(badgeCount)} />
+      <Badge label={formatBadgeCount(badgeCount)} />
     ) : (
       <CaretRightIcon size={16} color={colors.text} />
     );

@@ -1,0 +1,149 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+import { secureTokenStorage } from '../../src/services/device/secureTokenStorage';
+import { updateComposerDraft } from '../../src/stores/composerStore';
+import { addDraftPhoto, hasLookDraft, setDraftCaption } from '../../src/stores/lookDraftStore';
+import { enqueueAction } from '../../src/stores/queueStore';
+import { addLook, addUser, userIdsByToken, users } from '../api/records';
+import { failNextRequest, failRequests, pauseRequests } from '../api/requests';
+import { addReportGroup } from '../api/routes/safety';
+import { findFeedTab, findWelcomeHeading, submitCredentials } from '../support/accounts';
+import { pressButton } from '../support/actions';
+import { storedFiles } from '../support/deviceServices';
+import { renderApp } from '../support/renderApp';
+
+const DRAFT_PHOTO = { uri: 'file:///cache/photo.jpg', width: 1200, height: 1600 };
+
+async function renderSettings(user = addUser()) {
+  await renderApp({ user, route: { name: 'Settings' } });
+  return user;
+}
+
+function getSwitch(name: string) {
+  return screen.getByRole('switch', { name });
+}
+
+async function expectEmptyDevice() {
+  await findWelcomeHeading();
+  await waitFor(() => expect(storedFiles.size).toBe(0));
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await secureTokenStorage.getToken()).toBeNull();
+}
+
+describe('notification switches', () => {
+  it('change at once, and the server ends with both of two quick changes', async () => {
+    const user = await renderSettings();
+    const resumeRequests = pauseRequests('PUT /me/notification-settings');
+
+    await userEvent.press(getSwitch('Messages'));
+    await userEvent.press(getSwitch('New followers'));
+    expect(getSwitch('Messages')).not.toBeChecked();
+    resumeRequests();
+
+    const expectedSettings = { messages: false, comments: true, followers: false };
+    await waitFor(() => expect(user.notificationSettings).toEqual(expectedSettings));
+  });
+
+  it('revert with a message when saving fails', async () => {
+    await renderSettings();
+    failNextRequest('PUT /me/notification-settings', 'connection_dropped');
+
+    await userEvent.press(getSwitch('Comments'));
+
+    await screen.findByText(/needs a connection/);
+    await waitFor(() => expect(getSwitch('Comments')).toBeChecked());
+  });
+});
+
+describe('the Moderation row', () => {
+  it('shows a moderator the number of open reports', async () => {
+    addReportGroup();
+    addReportGroup();
+
+    await renderSettings(addUser({ role: 'moderator' }));
+
+    const row = screen.getByRole('button', { name: 'Moderation' });
+    expect(await within(row).findByText('2')).toBeOnTheScreen();
+  });
+
+  it('is absent for other users', async () => {
+    await renderSettings();
+
+    expect(screen.queryByText('Moderation')).not.toBeOnTheScreen();
+  });
+});
+
+describe('signing out', () => {
+  it('revokes the session without a question when nothing is unsent', async () => {
+    await renderSettings();
+
+    await pressButton('Sign out');
+
+    await expectEmptyDevice();
+    await waitFor(() => expect(userIdsByToken.size).toBe(0));
+  });
+
+  it.each([
+    [
+      'Unsent votes, saves or follows',
+      () => enqueueAction({ type: 'vote', lookId: addLook().id, value: 'thing' }),
+    ],
+    ['Your draft look', () => setDraftCaption('Trench weather')],
+    ['Unsent comments or messages', () => updateComposerDraft('look:1', { text: 'Love it' })],
+  ])('first warns of "%s"', async (expectedWarning, addUnsentData) => {
+    failRequests('POST /looks/{id}/vote');
+    await renderSettings();
+    addUnsentData();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
+  });
+
+  it('deletes drafts and their files after the confirmation', async () => {
+    await renderSettings();
+    await addDraftPhoto(DRAFT_PHOTO);
+
+    await pressButton('Sign out');
+    await pressButton('Sign out anyway');
+
+    await expectEmptyDevice();
+  });
+
+  it('keeps drafts for the next sign-in when the server ends the session', async () => {
+    const user = await renderSettings();
+    await addDraftPhoto(DRAFT_PHOTO);
+    failNextRequest('PUT /me/notification-settings', { status: 401, code: 'session_invalid' });
+
+    await userEvent.press(getSwitch('Messages'));
+    await submitCredentials('Sign in', user.email);
+
+    await findFeedTab();
+    expect(hasLookDraft()).toBe(true);
+  });
+});
+
+describe('deleting the account', () => {
+  it('removes it from the server and the device', async () => {
+    const user = await renderSettings();
+    await addDraftPhoto(DRAFT_PHOTO);
+
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+
+    await expectEmptyDevice();
+    expect(users.has(user.id)).toBe(false);
+  });
+
+  it('shows a failure in the confirmation and stays signed in', async () => {
+    await renderSettings();
+    failNextRequest('DELETE /me', 'connection_dropped');
+
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+
+    await screen.findByText(/needs a connection/);
+    expect(await secureTokenStorage.getToken()).not.toBeNull();
+  });
+});

@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+
+import { TEST_PASSWORD } from '../api/records';
+import { fillField, pressButton } from './actions';
+
+export function findFeedTab() {
+  return screen.findByRole('tab', { name: 'Feed' });
+}
+
+export function findWelcomeHeading() {
+  return screen.findByRole('heading', { name: /Is it a thing/ });
+}
+
+/** Goes from Welcome through the form whose button is `action`. */
+export async function submitCredentials(
+  action: 'Sign in' | 'Create account',
+  email: string,
+  password = TEST_PASSWORD,
+) {
+  await pressButton(action);
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressButton(action);
+}
