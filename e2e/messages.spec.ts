@@ -125,6 +125,20 @@ test('loading earlier messages keeps the scroll position', async ({ server, open
   await expect.poll(() => oldestBubble.boundingBox()).toEqual(expectedBox);
 });
 
+test('the newest message stays in view when a keyboard shortens the list', async ({
+  server,
+  openApp,
+}) => {
+  await insertMessages(server, 30);
+  const page = await openApp(mia);
+  await openConversation(page, 'lena');
+  await expect(getReceivedText(page, 'Message 30')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(getReceivedText(page, 'Message 30')).toBeInViewport({ ratio: 1 });
+});
+
 test('a message below the visible ones stays unread until it is shown', async ({
   api,
   server,

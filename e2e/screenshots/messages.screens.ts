@@ -2,6 +2,8 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { openConversation, openInbox, sendApiMessage, sendText } from '../support/messages';
 
+const MESSAGES_URL = /\/messages\?/;
+
 test('messages', async ({ api, openApp }) => {
   const mia = await api.logInDemoUser('mia');
   const page = await openApp(mia);
@@ -21,7 +23,11 @@ test('messages', async ({ api, openApp }) => {
   await captureScreen(page, 'messages-new');
   await backButton.tap();
 
+  await page.route(MESSAGES_URL, () => {});
   await openConversation(page, 'lena_edit');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'messages-conversation-loading');
+  await page.unroute(MESSAGES_URL);
   await expect(page.getByText('Seen', { exact: true })).toBeInViewport();
   await captureScreen(page, 'messages-conversation');
 
@@ -88,6 +94,12 @@ test.describe('without demo data', () => {
     await expect(page.getByRole('button', { name: 'Block' })).toBeInViewport({ ratio: 1 });
     await captureScreen(page, 'messages-menu');
 
+    await api.sendRequest(sender, 'PUT', `/users/${mia.id}/block`);
+    await expect(page.getByRole('button', { name: 'Go back' })).toBeVisible();
+    await expect(page.getByText('Report message')).toBeHidden();
+    await captureScreen(page, 'messages-conversation-blocked');
+
+    await api.sendRequest(sender, 'DELETE', `/users/${mia.id}/block`);
     await api.sendRequest(sender, 'DELETE', '/me');
     await page.reload();
     await openConversation(page, 'deleted user');

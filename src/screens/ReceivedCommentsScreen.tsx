@@ -2,22 +2,20 @@ import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleTe
 import { useState } from 'react';
 
 import { CommentsSheet } from '../components/comments/CommentsSheet';
+import { BottomOfflinePill } from '../components/common/BottomOfflinePill';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
-import { OfflinePill } from '../components/common/OfflinePill';
 import { PagedList } from '../components/common/PagedList';
 import { RowsSkeleton } from '../components/common/RowsSkeleton';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { INBOX_AVATAR_SIZE } from '../components/messages/InboxRow';
 import { ReceivedCommentRow } from '../components/messages/ReceivedCommentRow';
-import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useReceivedComments } from '../queries/receivedComments';
 import type { ScreenProps } from '../types/navigation';
 
 export function ReceivedCommentsScreen({ navigation, route }: ScreenProps<'ReceivedComments'>) {
   const comments = useReceivedComments();
-  const bottom = useBottomPadding();
   const [openCommentId, setOpenCommentId] = useState(route.params?.commentId);
   const openComment = comments.data?.find(({ id }) => id === openCommentId);
 
@@ -41,7 +39,7 @@ export function ReceivedCommentsScreen({ navigation, route }: ScreenProps<'Recei
           </EmptyState>
         }
       />
-      {comments.data && <OfflinePill style={{ bottom }} />}
+      {comments.data && <BottomOfflinePill />}
       {openComment && (
         <CommentsSheet
           lookId={openComment.look.id}

@@ -1,11 +1,13 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
+import { queryClient } from '../../src/services/queryClient';
 import type { Message } from '../../src/types/api.generated';
 import { addLook, addUser } from '../api/records';
 import { failNextRequest, failRequests, getRequests, pauseRequests } from '../api/requests';
 import { addConversation, addMessage, conversations, messages } from '../api/routes/messages';
 import { isRoomJoined } from '../api/sockets';
+import { fillField, pressButton } from '../support/actions';
 import { setAppState } from '../support/mocks/appState';
 import { emitToUser } from '../support/realtime';
 import { getCurrentRoute, navigateTo, renderApp, setOnline } from '../support/renderApp';
@@ -26,12 +28,8 @@ async function renderConversation(...receivedMessages: Partial<Message>[]) {
   return { user, conversation };
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function sendText(text: string) {
-  await userEvent.paste(screen.getByLabelText('Write a message'), text);
+  await fillField('Write a message', text);
   await pressButton('Send');
 }
 
@@ -143,6 +141,17 @@ describe('receiving', () => {
 
     expect(await screen.findByText('Still there?')).toBeOnTheScreen();
     await waitFor(() => expect(isRoomJoined(`conversation:${conversation.id}`)).toBe(true));
+  });
+
+  it('fetches the messages that it missed in the background', async () => {
+    const { conversation } = await renderConversation();
+    await setAppState('background');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    addMessage(conversation, { body: 'Still there?' });
+
+    await setAppState('active');
+
+    expect(await screen.findByText('Still there?')).toBeOnTheScreen();
   });
 
   it('offers Retry when the messages fail to load', async () => {

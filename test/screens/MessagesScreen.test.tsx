@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addLook, addUser } from '../api/records';
 import { addComment } from '../api/routes/comments';
 import { addConversation, addMessage } from '../api/routes/messages';
+import { fillField, pressButton } from '../support/actions';
 import { setAppState } from '../support/mocks/appState';
 import { emitToUser } from '../support/realtime';
 import { renderApp } from '../support/renderApp';
@@ -64,9 +65,9 @@ it('starts a conversation from New message', async () => {
   addUser({ handle: 'lena_edit' });
   await renderEmptyInbox();
 
-  await userEvent.press(screen.getByRole('button', { name: 'New message' }));
-  await userEvent.paste(await screen.findByLabelText('Search people'), 'lena');
-  await userEvent.press(await screen.findByRole('button', { name: /@lena_edit/ }));
+  await pressButton('New message');
+  await fillField('Search people', 'lena');
+  await pressButton(/@lena_edit/);
 
   expect(await screen.findByLabelText('Write a message')).toBeOnTheScreen();
 });

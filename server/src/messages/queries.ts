@@ -10,15 +10,14 @@ import {
   selectVisibleMessages,
 } from './selections.js';
 
-export async function assertConversationVisible(
-  db: Database,
-  viewerId: string,
-  conversationId: string,
-) {
-  await db
-    .selectFrom('conversations')
-    .select('id')
-    .where('id', '=', conversationId)
+/** Describes the other participant, or throws a 404. */
+export function requireVisibleConversation(db: Database, viewerId: string, conversationId: string) {
+  return selectOwnConversations(db, viewerId)
+    .select([
+      'otherUser.id as otherUserId',
+      isUserVisible(viewerId, 'otherUser.id').as('isOtherUserVisible'),
+    ])
+    .where('conversations.id', '=', conversationId)
     .where(isConversationVisible(viewerId))
     .executeTakeFirstOrThrow(() => new NotFoundError('Conversation', conversationId));
 }
@@ -51,7 +50,6 @@ export async function countUnreadConversations(db: Database, viewerId: string) {
     .select('conversations.id')
     .where('entry.userId', '=', viewerId)
     .where((eb) => eb.ref('entry.hasUnread'))
-    .where(isUserVisible(viewerId, 'otherUser.id'))
     // hasUnread also counts messages that a moderator has hidden since.
     .where(selectUnreadMessages(db, viewerId).limit(1), 'is not', null)
     .limit(MAX_UNREAD_COUNT)
@@ -69,7 +67,10 @@ export async function getMessagePage(
   conversationId: string,
   page: PageQuery,
 ) {
-  await assertConversationVisible(db, viewerId, conversationId);
-  const query = selectVisibleMessages(db, viewerId).where('conversationId', '=', conversationId);
+  const { isOtherUserVisible } = await requireVisibleConversation(db, viewerId, conversationId);
+  const query = selectVisibleMessages(db, viewerId)
+    .where('conversationId', '=', conversationId)
+    // Saves a scan through a suspended or deleted user's messages.
+    .$if(!isOtherUserVisible, (messages) => messages.where('senderId', '=', viewerId));
   return getPage(query, { time: 'messages.createdAt', id: 'messages.id' }, page);
 }

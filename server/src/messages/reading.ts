@@ -3,7 +3,7 @@ import type { Database } from '../database/connection.js';
 import { NotFoundError } from '../http/errors.js';
 import { getUserRoom } from '../realtime/rooms.js';
 import { lockUsers } from '../users/queries.js';
-import { assertConversationVisible, getOtherUserId } from './queries.js';
+import { requireVisibleConversation } from './queries.js';
 import { getConversationRoom, type ReadReceipt } from './socketEvents.js';
 
 type ReadRequest = { conversationId: string; readerId: string; lastMessageId?: string };
@@ -51,13 +51,12 @@ function storeReceipt(db: Database, senderId: string, receipt: ReadReceipt) {
 
 export async function markConversationRead({ db, io }: AppContext, request: ReadRequest) {
   const { conversationId, readerId } = request;
-  await assertConversationVisible(db, readerId, conversationId);
+  const { otherUserId } = await requireVisibleConversation(db, readerId, conversationId);
   const readUntil = await findReadBoundary(db, request);
   if (!readUntil) return;
 
-  const senderId = await getOtherUserId(db, readerId, conversationId);
   const receipt = { conversationId, readerId, readUntil, readAt: new Date() };
-  if (await storeReceipt(db, senderId, receipt)) {
+  if (await storeReceipt(db, otherUserId, receipt)) {
     const rooms = [getConversationRoom(conversationId), getUserRoom(readerId)];
     io.to(rooms).emit('message:read', receipt);
   }

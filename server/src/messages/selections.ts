@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../database/connection.js';
 import { selectVisibleLooks } from '../looks/queries.js';
@@ -41,13 +41,17 @@ export function selectOwnConversations(db: Database, viewerId: string) {
 
 /** A subquery for `selectOwnConversations`: the messages that the viewer has yet to read. */
 export function selectUnreadMessages(db: Database, viewerId: string) {
-  return db
-    .selectFrom('messages')
-    .select('messages.id')
-    .where('messages.conversationId', '=', outerConversationId)
-    .where('messages.senderId', '=', sql.ref<string>('otherUser.id'))
-    .where('messages.readAt', 'is', null)
-    .where(isMessageVisible(viewerId));
+  return (
+    db
+      .selectFrom('messages')
+      .select('messages.id')
+      .where('messages.conversationId', '=', outerConversationId)
+      .where('messages.senderId', '=', sql.ref<string>('otherUser.id'))
+      .where('messages.readAt', 'is', null)
+      // Implied by the next condition, but evaluated once and not for every message.
+      .where(isUserVisible(viewerId, 'otherUser.id'))
+      .where(isMessageVisible(viewerId))
+  );
 }
 
 /** Every conversation that the viewer may see, in the shape of `conversationSchema`. */
@@ -56,14 +60,22 @@ export function selectVisibleConversations(db: Database, viewerId: string) {
     .where('messages.conversationId', '=', outerConversationId)
     .orderBy('messages.createdAt', 'desc')
     .limit(1);
+  const isOtherUserVisible = isUserVisible(viewerId, 'otherUser.id');
+  // The second branch only saves a scan through a suspended or deleted user's messages.
+  const lastVisibleMessage = expressionBuilder()
+    .case()
+    .when(isOtherUserVisible)
+    .then(jsonObjectFrom(lastMessage))
+    .else(jsonObjectFrom(lastMessage.where('messages.senderId', '=', viewerId)))
+    .end();
   const unreadMessages = selectUnreadMessages(db, viewerId).limit(MAX_UNREAD_COUNT);
 
   return selectOwnConversations(db, viewerId)
     .select([
       'conversations.id',
       selectUserSummary('otherUser.id').as('user'),
-      isUserVisible(viewerId, 'otherUser.id').as('canSend'),
-      jsonObjectFrom(lastMessage).as('lastMessage'),
+      isOtherUserVisible.as('canSend'),
+      lastVisibleMessage.as('lastMessage'),
       sql<number>`cardinality(array${unreadMessages})`.as('unreadCount'),
     ])
     .where(isConversationVisible(viewerId));

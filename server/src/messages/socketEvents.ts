@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../http/schemas.js';
 import { defineSocketEvent } from '../realtime/socketEvent.js';
-import { assertConversationVisible } from './queries.js';
+import { requireVisibleConversation } from './queries.js';
 import type { Message } from './schemas.js';
 
 /** At `readAt`, the reader read every message that they had received by `readUntil`. */
@@ -29,7 +29,7 @@ export const messageSocketEvents = [
     name: 'conversation:join',
     payload: roomPayloadSchema,
     async handle({ context, socket, payload }) {
-      await assertConversationVisible(context.db, socket.data.userId, payload.conversationId);
+      await requireVisibleConversation(context.db, socket.data.userId, payload.conversationId);
       await socket.join(getConversationRoom(payload.conversationId));
     },
   }),

@@ -5,6 +5,7 @@ import {
   countUnreadConversations,
   createTestConversation,
   listConversations,
+  listMessages,
   sendTestMessage,
 } from '../support/messages.js';
 import { db } from '../support/server.js';
@@ -98,6 +99,7 @@ describe('GET /conversations', () => {
     expect(await listConversations(recipient)).toMatchObject([
       { user: { handle: 'deleted user' }, canSend: false, lastMessage: ownMessage, unreadCount: 0 },
     ]);
+    expect(await listMessages(recipient, conversationId)).toEqual([ownMessage]);
     expect(await countUnreadConversations(recipient)).toBe(0);
   });
 });

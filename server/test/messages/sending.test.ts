@@ -10,12 +10,8 @@ import {
   postMessage,
   sendTestMessage,
 } from '../support/messages.js';
-import { context, sentPushes } from '../support/server.js';
-
-async function exhaustRateLimit(user) {
-  const { consume } = context.rateLimits.commentsAndMessages;
-  await Promise.all(Array.from({ length: 59 }, () => consume(user.id)));
-}
+import { consumeRateLimit } from '../support/rateLimits.js';
+import { sentPushes } from '../support/server.js';
 
 describe('text messages', () => {
   it('stores trimmed text as typed', async () => {
@@ -41,7 +37,7 @@ describe('text messages', () => {
   it('refuses the 61st message in a minute', async () => {
     const { sender, conversationId } = await createTestConversation();
     await sendTestMessage(sender, conversationId);
-    await exhaustRateLimit(sender);
+    await consumeRateLimit('commentsAndMessages', sender.id, 59);
 
     expectError(await postMessage(sender, conversationId), 429, 'rate_limited');
   });
@@ -68,7 +64,7 @@ describe('a repeated id', () => {
   it('returns the first result, even past the rate limit', async () => {
     const { sender, conversationId } = await createTestConversation();
     const message = await sendTestMessage(sender, conversationId);
-    await exhaustRateLimit(sender);
+    await consumeRateLimit('commentsAndMessages', sender.id, 59);
 
     const repeat = await sendTestMessage(sender, conversationId, { id: message.id, body: 'Other' });
 

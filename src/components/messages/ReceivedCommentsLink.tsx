@@ -31,7 +31,7 @@ export function ReceivedCommentsLink() {
         <ControlText variant="caption" color={hasUnread ? 'text' : 'textSecondary'}>
           {latestComment
             ? `@${latestComment.author.handle}: ${getCommentPreview(latestComment)}`
-            : 'What people say about your looks'}
+            : 'Feedback on your looks'}
         </ControlText>
       </View>
       {hasUnread ? (

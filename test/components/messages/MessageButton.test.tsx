@@ -1,13 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addUser } from '../../api/records';
 import { failNextRequest } from '../../api/requests';
+import { pressButton } from '../../support/actions';
 import { renderApp } from '../../support/renderApp';
 
 async function pressMessageOnProfile() {
   const params = { userId: addUser().id };
   await renderApp({ user: addUser(), route: { name: 'UserProfile', params } });
-  await userEvent.press(await screen.findByRole('button', { name: 'Message' }));
+  await pressButton('Message');
 }
 
 it('opens the conversation from a profile', async () => {

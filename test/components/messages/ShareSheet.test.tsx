@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '../../../src/services/queryClient';
 import { addLook, addUser } from '../../api/records';
 import { failNextRequest, getRequests } from '../../api/requests';
 import { addConversation, addMessage, messages } from '../../api/routes/messages';
+import { fillField, pressButton } from '../../support/actions';
 import { DEVICE_TOKEN, mockDeviceNotifications } from '../../support/deviceServices';
 import { emitToUser } from '../../support/realtime';
 import { renderApp } from '../../support/renderApp';
@@ -13,12 +14,12 @@ async function openShareSheet() {
   const look = addLook();
   addMessage(addConversation(user, addUser({ handle: 'lena' })));
   await renderApp({ user });
-  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Share');
   return { user, look };
 }
 
 async function pressSend(handle: string) {
-  await userEvent.press(await screen.findByRole('button', { name: `Send to @${handle}` }));
+  await pressButton(`Send to @${handle}`);
 }
 
 function listSharedLookIds() {
@@ -38,7 +39,7 @@ it('sends the look to a user found by search', async () => {
   const { id: userId } = addUser({ handle: 'noor' });
   await openShareSheet();
 
-  await userEvent.paste(await screen.findByLabelText('Search people'), 'noor');
+  await fillField('Search people', 'noor');
   await pressSend('noor');
 
   await screen.findByRole('status', { name: 'Sent to @noor' });

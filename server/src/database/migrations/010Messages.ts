@@ -45,7 +45,8 @@ export async function up(db: Kysely<unknown>) {
     );
     create index messages_conversation_index on messages (conversation_id, created_at desc, id desc);
     create index messages_unread_index on messages (conversation_id, sender_id) where read_at is null;
-    create index messages_sender_index on messages (sender_id);
+    create index messages_sender_index
+      on messages (sender_id, conversation_id, created_at desc, id desc);
     create index messages_look_index on messages (look_id) where look_id is not null;
     create unique index messages_audio_key on messages (audio_path) where audio_path is not null;
   `.execute(db);
