@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '../support/actions';
 import { addUser } from '../api/records';
 import { failNextRequest, getRequests } from '../api/requests';
 import { addReportGroup, reportGroups } from '../api/routes/safety';
@@ -9,10 +10,6 @@ import { renderApp } from '../support/renderApp';
 function renderConsole() {
   const user = addUser({ handle: 'robin', role: 'moderator' });
   return renderApp({ user, route: { name: 'Moderation' } });
-}
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 function addReportedLook() {
@@ -42,7 +39,7 @@ it('opens every photo and link of a look, requested with the session', async () 
   addReportedLook();
   await renderConsole();
 
-  await pressControl(/Look · 5 reports/);
+  await pressButton(/Look · 5 reports/);
 
   expect(await screen.findAllByText(/^https:/)).toHaveLength(2);
   expect(screen.getByLabelText('Photo 2 of 2').props.source).toMatchObject([
@@ -64,9 +61,9 @@ it('lists a dismissed report under Resolved with its moderator', async () => {
   addReportGroup();
   await renderConsole();
 
-  await pressControl('Dismiss');
+  await pressButton('Dismiss');
   await screen.findByText('Nothing to review');
-  await pressControl('Resolved', 'tab');
+  await pressControl('tab', 'Resolved');
 
   expect(await screen.findByText('Dismissed by @robin')).toBeOnTheScreen();
 });
@@ -77,10 +74,10 @@ it.each([
 ])('sends %s only after a confirmation', async (action, buttonName, confirmationName) => {
   const { targetId } = addReportGroup();
   await renderConsole();
-  await pressControl(buttonName);
+  await pressButton(buttonName);
   expect(getRequests('POST /moderation/actions')).toEqual([]);
 
-  await pressControl(confirmationName);
+  await pressButton(confirmationName);
 
   await screen.findByText('Nothing to review');
   expect(getRequests('POST /moderation/actions')).toMatchObject([{ body: { targetId, action } }]);
@@ -92,9 +89,9 @@ it.each([
 ])('reverses a decision with %s', async (buttonName, expectedText) => {
   addReportGroup({ availableActions: ['restore', 'unsuspend'] }, 'resolved');
   await renderConsole();
-  await pressControl('Resolved', 'tab');
+  await pressControl('tab', 'Resolved');
 
-  await pressControl(buttonName);
+  await pressButton(buttonName);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
@@ -102,11 +99,11 @@ it.each([
 it('explains a conflict with another moderator and refreshes the queue', async () => {
   addReportGroup();
   await renderConsole();
-  await pressControl('Hide content');
+  await pressButton('Hide content');
   reportGroups.clear();
   failNextRequest('POST /moderation/actions', { status: 409, code: 'moderation_conflict' });
 
-  await pressControl('Hide');
+  await pressButton('Hide');
 
   expect(await screen.findByText(/changed since you opened it/)).toBeOnTheScreen();
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();

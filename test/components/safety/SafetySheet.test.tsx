@@ -1,13 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { fillField, pressButton, pressControl } from '../../support/actions';
 import { addLook, addUser, looks } from '../../api/records';
 import { failNextRequest, getRequests, pauseRequests } from '../../api/requests';
 import { emitToRoom, isRoomJoined } from '../../api/sockets';
 import { getCurrentRoute, navigateTo, renderApp, setOnline } from '../../support/renderApp';
-
-async function pressControl(name: string, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function renderFeed() {
   const user = addUser();
@@ -19,8 +16,8 @@ async function renderFeed() {
 }
 
 async function chooseMenuItem(name: string) {
-  await pressControl('More options');
-  await pressControl(name);
+  await pressButton('More options');
+  await pressButton(name);
 }
 
 async function expectCardRemoved() {
@@ -32,11 +29,11 @@ describe('reporting a look', () => {
   it('sends the reason and the note', async () => {
     const { look } = await renderFeed();
     await chooseMenuItem('Report look');
-    await pressControl('Scam link', 'radio');
-    await userEvent.paste(screen.getByLabelText('Note (optional)'), ' Fake shop ');
+    await pressControl('radio', 'Scam link');
+    await fillField('Note (optional)', ' Fake shop ');
     looks.delete(look.id);
 
-    await pressControl('Send report');
+    await pressButton('Send report');
 
     await expectCardRemoved();
     expect(getRequests('POST /reports')).toMatchObject([
@@ -48,7 +45,7 @@ describe('reporting a look', () => {
     await renderFeed();
     await chooseMenuItem('Report look');
 
-    await pressControl('Send report');
+    await pressButton('Send report');
 
     expect(await screen.findByText('Choose a reason')).toBeOnTheScreen();
     expect(getRequests('POST /reports')).toEqual([]);
@@ -58,9 +55,9 @@ describe('reporting a look', () => {
     await renderFeed();
     failNextRequest('POST /reports', { status: 429, code: 'report_limit_reached' });
     await chooseMenuItem('Report look');
-    await pressControl('Spam', 'radio');
+    await pressControl('radio', 'Spam');
 
-    await pressControl('Send report');
+    await pressButton('Send report');
 
     expect(await screen.findByText(/10 reports in the past hour/)).toBeOnTheScreen();
   });
@@ -68,9 +65,9 @@ describe('reporting a look', () => {
   it('keeps the note when the sheet is closed', async () => {
     await renderFeed();
     await chooseMenuItem('Report look');
-    await userEvent.paste(screen.getByLabelText('Note (optional)'), 'Fake shop');
+    await fillField('Note (optional)', 'Fake shop');
 
-    await pressControl('Close');
+    await pressButton('Close');
     await chooseMenuItem('Report look');
 
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Fake shop');
@@ -83,7 +80,7 @@ describe('blocking a creator', () => {
     await chooseMenuItem('Block @lena');
     pauseRequests('GET /feed');
 
-    await pressControl('Block');
+    await pressButton('Block');
 
     await expectCardRemoved();
   });
@@ -91,10 +88,10 @@ describe('blocking a creator', () => {
   it('also reports the look when that is selected', async () => {
     const { look } = await renderFeed();
     await chooseMenuItem('Block @lena');
-    await pressControl('Also report this look', 'checkbox');
-    await pressControl('Nudity', 'radio');
+    await pressControl('checkbox', 'Also report this look');
+    await pressControl('radio', 'Nudity');
 
-    await pressControl('Block and report');
+    await pressButton('Block and report');
 
     await screen.findByText('Blocked @lena');
     expect(getRequests('POST /reports', 'PUT /users/{id}/block')).toMatchObject([
@@ -109,7 +106,7 @@ describe('blocking a creator', () => {
     await navigateTo(route);
     await chooseMenuItem('Block @lena');
 
-    await pressControl('Block');
+    await pressButton('Block');
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Feed'));
     pauseRequests('GET /looks/{id}');
     await navigateTo(route);
@@ -122,7 +119,7 @@ describe('blocking a creator', () => {
     await chooseMenuItem('Block @lena');
     await setOnline(false);
 
-    await pressControl('Block');
+    await pressButton('Block');
 
     expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   });
