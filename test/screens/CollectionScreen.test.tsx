@@ -4,6 +4,7 @@ import { enqueueAction } from '../../src/stores/queueStore';
 import { addLook, addUser } from '../api/records';
 import { failNextRequest } from '../api/requests';
 import { addCollection, DEFAULT_COLLECTION } from '../api/routes/social';
+import { pressButton } from '../support/actions';
 import { getCurrentRoute, renderApp, setOnline } from '../support/renderApp';
 
 async function openCollection(collectionId: string) {
@@ -12,15 +13,15 @@ async function openCollection(collectionId: string) {
 
 async function openMenuItem(name: string) {
   await openCollection(addCollection('Summer').id);
-  await userEvent.press(await screen.findByRole('button', { name: 'Collection options' }));
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await pressButton('Collection options');
+  await pressButton(name);
 }
 
 it('renames the collection', async () => {
   await openMenuItem('Rename collection');
 
   await userEvent.type(await screen.findByLabelText('Collection name'), ' 2 ');
-  await userEvent.press(screen.getByRole('button', { name: 'Rename' }));
+  await pressButton('Rename');
 
   expect(await screen.findByRole('heading', { name: 'Summer 2' })).toBeOnTheScreen();
 });
@@ -40,10 +41,10 @@ it('keeps the typed name and shows the error when the name is taken', async () =
 it('completes a deletion whose first response was lost', async () => {
   failNextRequest('DELETE /collections/{id}', 'response_lost');
   await openMenuItem('Delete collection');
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
   await screen.findByText(/needs a connection/);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   expect(await screen.findByText('Collection deleted')).toBeOnTheScreen();
   expect(getCurrentRoute()).toMatchObject({ name: 'Feed' });

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { addLook, addUser } from '../api/records';
 import { failRequests } from '../api/requests';
+import { pressButton } from '../support/actions';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 
 const route = { name: 'Tabs', params: { screen: 'OwnProfile' } } as const;
@@ -10,7 +11,7 @@ it('shows a new user as unranked, with no followers and no looks', async () => {
   await renderApp({ user: addUser(), route });
 
   expect(await screen.findByLabelText('THING score 0, Unranked')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^0\s*Followers/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Followers' })).toHaveTextContent('0Followers');
   expect(await screen.findByText('No looks yet')).toBeOnTheScreen();
 });
 
@@ -40,7 +41,7 @@ it('opens Look detail from a tile', async () => {
   const look = addLook({ creator: user, thingCount: 212 });
   await renderApp({ user, route });
 
-  await userEvent.press(await screen.findByRole('button', { name: /212 THINGs/ }));
+  await pressButton(/212 THINGs/);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'LookDetail', params: { lookId: look.id } });
 });

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { addUser } from '../api/records';
+import { pressButton } from '../support/actions';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 
 const route = { name: 'PeopleSearch' } as const;
@@ -24,7 +25,7 @@ it('returns to the suggestions when a search without matches is cleared', async 
   await userEvent.type(screen.getByRole('searchbox'), 'zz');
   await screen.findByText('No one found');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Clear search' }));
+  await pressButton('Clear search');
 
   expect(await screen.findByText('Top creators')).toBeOnTheScreen();
 });

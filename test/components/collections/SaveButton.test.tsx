@@ -1,18 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addLook, addUser } from '../../api/records';
 import { getRequests } from '../../api/requests';
 import { addCollection, collections, DEFAULT_COLLECTION } from '../../api/routes/social';
+import { fillField, pressButton, pressControl } from '../../support/actions';
 import { renderApp, restartApp, setOnline } from '../../support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function toggleCollection(name: RegExp) {
-  await userEvent.press(await screen.findByRole('checkbox', { name }));
-}
 
 async function openPicker() {
   await renderApp({ user: addUser() });
@@ -34,8 +27,8 @@ it('moves a look from one collection to another', async () => {
   const look = addLook({ viewerCollectionIds: [addCollection('Summer').id] });
   await openPicker();
 
-  await toggleCollection(/Summer/);
-  await toggleCollection(/Work/);
+  await pressControl('checkbox', /Summer/);
+  await pressControl('checkbox', /Work/);
   await pressButton('Save');
 
   await waitFor(() => expect(look.viewerCollectionIds).toEqual([work.id]));
@@ -45,7 +38,7 @@ it('unsaves a look whose last collection is deselected', async () => {
   const look = addLook({ viewerCollectionIds: [addCollection('Summer').id] });
   await openPicker();
 
-  await toggleCollection(/Summer/);
+  await pressControl('checkbox', /Summer/);
   await pressButton('Unsave');
 
   await waitFor(() => expect(look.viewerCollectionIds).toEqual([]));
@@ -56,7 +49,7 @@ it('selects a collection that is created in the picker', async () => {
   await openPicker();
 
   await pressButton('New collection');
-  await userEvent.type(await screen.findByLabelText('Collection name'), 'Work');
+  await fillField('Collection name', 'Work');
   await pressButton('Create');
   await screen.findByRole('checkbox', { name: /Work/, checked: true });
   await pressButton('Save');
@@ -72,7 +65,7 @@ it.each([
   await openPicker();
 
   await pressButton('New collection');
-  await userEvent.paste(await screen.findByLabelText('Collection name'), name);
+  await fillField('Collection name', name);
   await pressButton('Create');
 
   expect(await screen.findByText(expectedError)).toBeOnTheScreen();
@@ -88,7 +81,7 @@ it('saves offline after a restart, although the picker was never opened', async 
   await restartApp();
 
   await pressButton('Save look');
-  await toggleCollection(/Summer/);
+  await pressControl('checkbox', /Summer/);
   await pressButton('Save');
   await setOnline(true);
 
