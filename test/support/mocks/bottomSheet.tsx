@@ -1,6 +1,6 @@
 import type { BottomSheetModalProps } from '@gorhom/bottom-sheet';
 import { Component, type PropsWithChildren } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 
 const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
 const { Portal, PortalProvider } = jest.requireActual('@gorhom/portal');
@@ -42,7 +42,7 @@ class BottomSheetModal extends Component<BottomSheetModalProps & PropsWithChildr
   }
 }
 
-const renderScrollView = (props) => <ScrollView {...props} />;
+const renderScrollView = (props: ScrollViewProps) => <ScrollView {...props} />;
 jest.doMock('@gorhom/bottom-sheet', () => ({
   ...libraryMock,
   BottomSheetModal,
