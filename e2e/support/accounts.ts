@@ -2,11 +2,12 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getDemoAssetPath, TEST_PASSWORD } from './apiClient';
 import type { ApiServer } from './apiServer';
+import { getButton, openTab } from './social';
 
 const MAGIC_EMAIL_PATTERN = /(http\S+token=\S+)\s+Or type this code in the app: (\d{6})/g;
 
 export async function tapButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).tap();
+  await getButton(page, name).tap();
 }
 
 export function getField(page: Page, name: string): Locator {
@@ -60,6 +61,6 @@ export async function pickAvatar(page: Page) {
 }
 
 export async function openSettings(page: Page) {
-  await page.getByRole('tab', { name: 'Profile' }).tap();
+  await openTab(page, 'Profile');
   await tapButton(page, 'Settings');
 }
