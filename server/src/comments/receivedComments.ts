@@ -50,7 +50,7 @@ export async function removeRecipients(transaction: Database, commentId: string)
   return recipients.map(({ recipientId }) => recipientId);
 }
 
-export async function countUnreadComments(db: Database, userId: string) {
+async function countUnreadComments(db: Database, userId: string) {
   const unreadComments = await selectReceivedComments(db, userId)
     .clearSelect()
     .select('comments.id')

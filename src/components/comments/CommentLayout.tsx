@@ -39,10 +39,12 @@ export function CommentLayout({ author, isCreator, createdAt, quote, actions, ch
         <View style={styles.header}>
           <View style={styles.byline}>
             <ControlText variant="captionStrong">@{author.handle}</ControlText>
-            {isCreator && <Badge label="Creator" background="accentMuted" style={styles.badge} />}
-            <ControlText variant="caption" color="textSecondary">
-              {formatRelativeTime(createdAt)}
-            </ControlText>
+            <View style={styles.details}>
+              {isCreator && <Badge label="Creator" background="accentMuted" style={styles.badge} />}
+              <ControlText variant="caption" color="textSecondary">
+                {formatRelativeTime(createdAt)}
+              </ControlText>
+            </View>
           </View>
           <View style={styles.actions}>{actions}</View>
         </View>
@@ -73,7 +75,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
   },
-  badge: { paddingVertical: 2 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  badge: { paddingHorizontal: 6, paddingVertical: 2 },
   // The negative margins let full-size touch targets overlap the row's padding.
   actions: {
     flexDirection: 'row',

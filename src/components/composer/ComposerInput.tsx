@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   field: { flex: 1 },
   input: {
     minHeight: sizes.touchTarget,
-    maxHeight: 112,
+    maxHeight: 104,
     paddingHorizontal: spacing.lg,
     paddingVertical: 11,
     borderWidth: 1,
