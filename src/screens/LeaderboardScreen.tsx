@@ -40,7 +40,12 @@ export function LeaderboardScreen({ navigation }: TabScreenProps<'Leaderboard'>)
             now={now}
             onRefresh={refetch}
           />
-          <ViewerRank entry={board.viewerEntry} onPress={() => navigation.navigate('OwnProfile')} />
+          {board.items.length > 0 && (
+            <ViewerRank
+              entry={board.viewerEntry}
+              onPress={() => navigation.navigate('OwnProfile')}
+            />
+          )}
         </>
       ) : (
         placeholder

@@ -11,11 +11,18 @@ function buildEntries(ranks: number[]) {
   return ranks.map((rank) => ({ rank, score: 100 - rank, user: addUser() }));
 }
 
-it('shows the empty week with the viewer unranked', async () => {
+it('shows the empty state for a week without votes', async () => {
   await renderApp({ user: addUser(), route });
 
   expect(await screen.findByText('No votes yet this week')).toBeOnTheScreen();
-  expect(screen.getByText('You · Unranked')).toBeOnTheScreen();
+});
+
+it('pins a viewer without a score as unranked', async () => {
+  leaderboardsByPeriod.set('weekly', { items: buildEntries([1]) });
+
+  await renderApp({ user: addUser(), route });
+
+  expect(await screen.findByText('You · Unranked')).toBeOnTheScreen();
 });
 
 it.each([[[1]], [[1, 1]], [[1, 1, 1, 1, 5]]])(

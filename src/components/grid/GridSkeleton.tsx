@@ -5,7 +5,7 @@ import { Skeleton } from '../common/Skeleton';
 import { SkeletonGroup } from '../common/SkeletonGroup';
 import { GRID_COLUMN_COUNT, gridStyles } from './gridStyles';
 
-const TILE_COUNT = 6;
+const TILE_COUNT = 4;
 
 type Props = {
   aspectRatio?: number;
