@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.backdrop,
   },
-  result: { flexGrow: 1, alignItems: 'center', paddingRight: spacing.xs },
+  result: { minWidth: 40, alignItems: 'center', paddingRight: spacing.xs },
 });

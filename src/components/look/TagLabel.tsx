@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, shadows } from '../../styles/colors';
 import { radii, spacing } from '../../styles/spacing';
-import { joinDetails } from '../../utils/format';
 import { clampValue, type Point, type Size } from '../../utils/tagGeometry';
 import { AppPressable } from '../common/AppPressable';
 import { ControlText } from '../common/ControlText';
@@ -42,9 +41,12 @@ export function TagLabel({
   return (
     <View aria-hidden style={[styles.track, sideStyle, { top }]}>
       <AppPressable tabIndex={-1} hitSlop={spacing.sm} onPress={onPress} style={styles.label}>
-        <ControlText variant="badge" numberOfLines={2}>
-          {joinDetails(name, priceText)}
-        </ControlText>
+        <ControlText variant="badge">{name}</ControlText>
+        {!!priceText && (
+          <ControlText variant="micro" color="textSecondary">
+            {priceText}
+          </ControlText>
+        )}
       </AppPressable>
     </View>
   );

@@ -50,7 +50,7 @@ export function VoteButton({ value, onVote, count, viewerVote = null }: Props) {
       style={[
         styles.button,
         hasCount && styles.compactButton,
-        value === 'nothing' && styles.nothingButton,
+        value === 'nothing' && !hasCount && styles.nothingButton,
         { backgroundColor: colors[background] },
       ]}
     >
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   },
   compactButton: { minHeight: sizes.touchTarget },
   // On a 320-point screen an equal share of the row would truncate the longer label.
-  nothingButton: { minWidth: 112 },
+  nothingButton: { flex: 1.2 },
 });
