@@ -14,23 +14,24 @@ const MIN_CARD_COUNT = 12;
 export function useFeedCards(mode: FeedMode) {
   const looks = useFeedStore((state) => state[mode]);
   const request = useFeedLoaderStore((state) => state[mode]);
-  const isRunningLow = looks.length < MIN_CARD_COUNT;
+  const isAtEnd = looks.length === 0 && request.status === 'exhausted';
+  const needsCards = looks.length < MIN_CARD_COUNT && !isAtEnd;
 
   const refresh = useCallback(() => void refreshFeed(mode), [mode]);
   useFocusEffect(refresh);
   useResumeEffect(refresh);
 
   useEffect(() => {
-    if (!isRunningLow || request.status === 'exhausted') return;
+    if (!needsCards) return;
     if (request.status === 'idle') void appendFeedPage(mode);
-    // An acknowledged entry shows that the server answers again, and shortens the exclusion list.
+    // After an empty page, a failure or too many exclusions, each acknowledged entry asks again.
     return useQueueStore.subscribe((queue, previousQueue) => {
       const isAcknowledged =
         queue.queueId === previousQueue.queueId &&
         queue.entries.length < previousQueue.entries.length;
       if (isAcknowledged) void appendFeedPage(mode);
     });
-  }, [mode, isRunningLow, request]);
+  }, [mode, needsCards, request]);
 
   return { looks, request, refresh };
 }

@@ -1,10 +1,9 @@
 import { useQueries } from '@tanstack/react-query';
 
-import { getAppServices } from '../services/appServices';
-import { queryKeys } from '../services/queryKeys';
 import { type DraftPhoto, hasLookDraft, useLookDraftStore } from '../stores/lookDraftStore';
 import { usePublishStore } from '../stores/publishStore';
 import type { EditablePhoto } from '../utils/lookEditing';
+import { createFileUriQuery } from './useFileUri';
 
 export type ResolvedDraftPhoto = DraftPhoto & EditablePhoto;
 
@@ -13,10 +12,7 @@ export function useLookDraft() {
   const draft = useLookDraftStore();
   const isPublishing = usePublishStore(({ attempt }) => attempt !== null);
   const fileUris = useQueries({
-    queries: draft.photos.map(({ path }) => ({
-      queryKey: queryKeys.fileUri(path),
-      queryFn: () => getAppServices().fileStorage.getFileUri(path),
-    })),
+    queries: draft.photos.map(({ path }) => createFileUriQuery(path)),
   });
 
   return {

@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { countAddedThings } from '../stores/lookCache';
 import { useQueueStore } from '../stores/queueStore';
 import type { Look } from '../types/api.generated';
 import { applyActionToLook, type QueuedAction } from '../utils/queuedActions';
@@ -26,5 +27,13 @@ export function usePendingVoteCount(): number {
       ),
     );
     return [...valueByLookId.values()].filter((value) => value !== null).length;
+  });
+}
+
+/** Returns the net number of THINGs that the queued votes add, in total or for one creator. */
+export function usePendingThingCount(creatorId?: string): number {
+  return useQueueStore(({ entries }) => {
+    const actions = entries.map((entry) => entry.action);
+    return countAddedThings(actions, creatorId);
   });
 }

@@ -7,16 +7,21 @@ import { getSaveConfirmation } from '../utils/collections';
 
 /** The Save picker's selection. Submitting none saves a new look to "Saved" and unsaves a saved one. */
 export function useSaveSelection(look: Look, collections: Collection[]) {
-  const [selectedIds, setSelectedIds] = useState(look.viewerCollectionIds);
+  // Only the user's choices are state, because a refetch can change `look` while the picker is open.
+  const [choices, setChoices] = useState<Record<string, boolean>>({});
   const current = collections.filter(({ id }) => look.viewerCollectionIds.includes(id));
-  const selected = collections.filter(({ id }) => selectedIds.includes(id));
+  const selected = collections.filter(
+    ({ id }) => choices[id] ?? look.viewerCollectionIds.includes(id),
+  );
+  const selectedIds = selected.map(({ id }) => id);
   const isDefaultSave = current.length === 0 && selected.length === 0;
   const targets = isDefaultSave ? collections.filter(({ isDefault }) => isDefault) : selected;
 
   function toggleCollection(collectionId: string) {
-    setSelectedIds((ids) =>
-      ids.includes(collectionId) ? ids.filter((id) => id !== collectionId) : [...ids, collectionId],
-    );
+    setChoices((previousChoices) => ({
+      ...previousChoices,
+      [collectionId]: !selectedIds.includes(collectionId),
+    }));
   }
 
   function submitSelection() {

@@ -1,23 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { usePendingActions } from '../hooks/usePendingActions';
+import { usePendingActions, usePendingThingCount } from '../hooks/usePendingActions';
 import { getCollections } from '../services/api/collectionsApi';
 import { queryKeys } from '../services/queryKeys';
 import type { Look } from '../types/api.generated';
-import { applyActionToCollection } from '../utils/collections';
+import { applyActionsToCollections } from '../utils/collections';
 import { useScreenQuery } from './useScreenQuery';
 
 const collectionsQuery = { queryKey: queryKeys.collections, queryFn: getCollections };
 
-/** Loads the viewer's collections, with queued saves applied to their counts. */
+/** Loads the viewer's collections, with queued saves and votes applied to their counts. */
 export function useCollections() {
   const saveActions = usePendingActions((action) => action.type === 'save');
+  const addedThingCount = usePendingThingCount();
   return useScreenQuery({
     ...collectionsQuery,
-    select: (list) => ({
-      ...list,
-      items: list.items.map((item) => saveActions.reduce(applyActionToCollection, item)),
-    }),
+    select: (list) => applyActionsToCollections(list, saveActions, addedThingCount),
   });
 }
 

@@ -2,6 +2,8 @@
 export const queryKeys = {
   looks: ['looks'],
   look: (lookId: string) => ['looks', lookId],
+  /** Holds a look from its swipe until the server has answered the vote. */
+  swipedLook: (lookId: string) => ['swipedLooks', lookId],
   tagStats: (lookId: string) => ['looks', lookId, 'tagStats'],
 
   lookLists: ['lookLists'],

@@ -4,11 +4,12 @@ import { hasErrorCode } from '../services/api/apiError';
 import { getFeedPage, MAX_EXCLUDED_LOOK_COUNT } from '../services/api/feedApi';
 import { getLook } from '../services/api/looksApi';
 import { prefetchLookPhotos } from '../services/photoPrefetch';
-import type { FeedMode } from '../types/api.generated';
+import type { FeedMode, Look } from '../types/api.generated';
 import { removeFeedLooks, updateFeedLook, updateStack, useFeedStore } from './feedStore';
 import { useQueueStore } from './queueStore';
 import { useSessionStore } from './sessionStore';
 
+const PAGE_SIZE = 10;
 const MAX_REFUSED_LOOK_COUNT = 20;
 
 /** Only an empty response from the server makes a feed `exhausted`. */
@@ -55,7 +56,9 @@ async function loadPage(mode: FeedMode, keptCardCount: number): Promise<void> {
     getSwipedLookIds().forEach((lookId) => excludedLookIds.add(lookId));
   });
   try {
-    const page = await getFeedPage(mode, [...excludedLookIds]);
+    const replacedCardCount = useFeedStore.getState()[mode].length - keptCardCount;
+    const limit = Math.max(PAGE_SIZE, replacedCardCount);
+    const page = await getFeedPage(mode, limit, [...excludedLookIds]);
     if (!isCurrentRequest()) return;
     const keptLooks = getKeptLooks();
     keptLooks.forEach((look) => excludedLookIds.add(look.id));
@@ -101,8 +104,24 @@ export function resetFeed(mode: FeedMode): void {
   setRequest(mode, { status: 'idle' });
 }
 
-/** Keeps the card of a refused vote from coming back. */
+/** Removes cards, and discards any response in flight that could bring them back. */
+export function discardFeedLooks(shouldDiscard: (look: Look) => boolean): void {
+  removeFeedLooks(shouldDiscard);
+  useFeedLoaderStore.setState({ for_you: { status: 'idle' }, following: { status: 'idle' } });
+}
+
+/** Brings the Following stack in line with a follow or unfollow that the server has accepted. */
+export function applyFollowToFeed(creatorId: string, isFollowing: boolean): void {
+  if (!isFollowing) {
+    updateStack('following', (looks) => looks.filter((look) => look.creator.id !== creatorId));
+  }
+  setRequest('following', { status: 'idle' });
+  void refreshFeed('following');
+}
+
+/** Keeps the card of a refused vote from coming back, by Undo or in a later page. */
 export function excludeRefusedLook(lookId: string): void {
+  removeFeedLooks((look) => look.id === lookId);
   useFeedLoaderStore.setState(({ refusedLookIds }) => ({
     refusedLookIds: [...refusedLookIds, lookId].slice(-MAX_REFUSED_LOOK_COUNT),
   }));

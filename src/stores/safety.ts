@@ -4,10 +4,9 @@ import { z } from 'zod';
 import { createBlock, createReport, deleteBlock } from '../services/api/safetyApi';
 import { queryClient, refreshQueries } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
-import type { CreateReportRequest, Look } from '../types/api.generated';
+import type { CreateReportRequest } from '../types/api.generated';
 import { createUserStore } from './createUserStore';
-import { useFeedLoaderStore } from './feedLoader';
-import { removeFeedLooks } from './feedStore';
+import { discardFeedLooks } from './feedLoader';
 
 /** The empty key is a prefix of every query key. */
 const ALL_QUERIES_KEY: string[] = [];
@@ -18,12 +17,6 @@ export const useReportDraftStore = createUserStore(
   z.object({ targetId: z.string(), note: z.string() }),
   () => ({ targetId: '', note: '' }),
 );
-
-function removeCards(shouldRemove: (look: Look) => boolean): void {
-  removeFeedLooks(shouldRemove);
-  // Replacing the requests discards a page in flight, which could bring the cards back.
-  useFeedLoaderStore.setState({ for_you: { status: 'idle' }, following: { status: 'idle' } });
-}
 
 /** Every record carries its author's id, so this also finds quoted comments and shared looks. */
 async function clearQueriesWithUser(userId: string): Promise<void> {
@@ -39,7 +32,7 @@ async function clearQueriesWithUser(userId: string): Promise<void> {
 
 /** Removes a user's looks, comments, messages and list rows from the feed and the query cache. */
 export async function removeUserContent(userId: string): Promise<void> {
-  removeCards((look) => look.creator.id === userId);
+  discardFeedLooks((look) => look.creator.id === userId);
   await clearQueriesWithUser(userId);
   await refreshQueries(ALL_QUERIES_KEY);
   // Collections stay cached for saving offline, and their covers carry no author.
@@ -53,7 +46,7 @@ async function sendReport(report: CreateReportRequest): Promise<void> {
 
 export async function reportTarget(report: CreateReportRequest): Promise<void> {
   await sendReport(report);
-  if (report.targetType === 'look') removeCards((look) => look.id === report.targetId);
+  if (report.targetType === 'look') discardFeedLooks((look) => look.id === report.targetId);
 }
 
 /** `report` is sent first, because the block unmounts the sheet that could show its error. */

@@ -1,6 +1,8 @@
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
+import { queryClient } from '../services/queryClient';
+import { queryKeys } from '../services/queryKeys';
 import type { FeedMode, VoteValue } from '../types/api.generated';
 import { removeFeedLooks, updateStack, useFeedStore } from './feedStore';
 import { enqueueAction } from './queueStore';
@@ -18,6 +20,7 @@ export function castFeedVote(mode: FeedMode, lookId: string, value: VoteValue): 
   // A swipe and a button can both fire for one card; only the first finds it in the stack.
   const look = useFeedStore.getState()[mode].find(({ id }) => id === lookId);
   if (!look) return;
+  queryClient.setQueryData(queryKeys.swipedLook(lookId), look);
   castVote(lookId, value);
   addRecentVote({ look, value });
   dismissSwipeHint();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Collection } from '../types/api.generated';
+import type { Collection, CollectionList } from '../types/api.generated';
 import { formatQuantity } from './format';
 import type { QueuedAction } from './queuedActions';
 import { createTextSchema } from './text';
@@ -20,10 +20,23 @@ export function formatLookCount(lookCount: number): string {
 }
 
 /** A save is queued only when it changes the state, so each one moves the count by one. */
-export function applyActionToCollection(collection: Collection, action: QueuedAction): Collection {
+function applyActionToCollection(collection: Collection, action: QueuedAction): Collection {
   if (action.type !== 'save' || action.collectionId !== collection.id) return collection;
   const countChange = action.isSaved ? 1 : -1;
   return { ...collection, lookCount: Math.max(collection.lookCount + countChange, 0) };
+}
+
+/** Returns the collections with the look counts that they will have after `actions`. */
+export function applyActionsToCollections(
+  list: CollectionList,
+  actions: QueuedAction[],
+  addedThingCount: number,
+): CollectionList {
+  return {
+    ...list,
+    items: list.items.map((collection) => actions.reduce(applyActionToCollection, collection)),
+    thingLooks: { ...list.thingLooks, lookCount: list.thingLooks.lookCount + addedThingCount },
+  };
 }
 
 /** Returns the confirmation for a look that is now in exactly these collections. */

@@ -22,6 +22,8 @@ const queuedActionSchema = z.discriminatedUnion('type', [
 export const queueEntrySchema = z.object({ sequenceNumber: z.int(), action: queuedActionSchema });
 
 export type QueuedAction = z.infer<typeof queuedActionSchema>;
+export type FollowAction = Extract<QueuedAction, { type: 'follow' }>;
+export type LookAction = Exclude<QueuedAction, FollowAction>;
 export type QueueEntry = z.infer<typeof queueEntrySchema>;
 
 export function applyVote(look: Look, value: VoteValue | null): Look {
@@ -56,4 +58,11 @@ export function applyActionToProfile(profile: Profile, action: QueuedAction): Pr
     isFollowing: action.isFollowing,
     followerCount: profile.followerCount + countChange,
   };
+}
+
+/** A follow is queued only when it changes the state, so each one moves the count by one. */
+export function applyActionToOwnProfile(profile: Profile, action: QueuedAction): Profile {
+  if (action.type !== 'follow') return profile;
+  const countChange = action.isFollowing ? 1 : -1;
+  return { ...profile, followingCount: Math.max(profile.followingCount + countChange, 0) };
 }

@@ -1,6 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { useFeedLoaderStore } from '../../src/stores/feedLoader';
+import { useFeedStore } from '../../src/stores/feedStore';
 import { addLook, addUser, looks, userIdsByToken } from '../api/records';
 import { failNextRequest, failRequests, getRequests, pauseRequests } from '../api/requests';
 import { getApiUrl } from '../api/server';
@@ -60,6 +62,29 @@ describe('loading', () => {
     await renderApp();
 
     expect(await findLookPhoto(thirdLook)).toBeOnTheScreen();
+  });
+
+  it('loads a look that is published after the last page was reached', async () => {
+    const [firstLook, secondLook] = addLooks(2);
+    await renderFeed(firstLook);
+    await waitFor(() => expect(useFeedLoaderStore.getState().for_you.status).toBe('exhausted'));
+    const newLook = addLook();
+
+    await swipeCard(firstLook);
+    await waitFor(() => expect(getRequests('GET /feed')).toHaveLength(4));
+    await swipeCard(secondLook);
+
+    expect(await findLookPhoto(newLook)).toBeOnTheScreen();
+  });
+
+  it('asks for as many cards as a refresh replaces', async () => {
+    const [topLook] = addLooks(20);
+    await renderFeed(topLook);
+    await waitFor(() => expect(useFeedStore.getState().for_you).toHaveLength(20));
+
+    await restartApp();
+
+    await waitFor(() => expect(getRequests('GET /feed').at(-1).query.limit).toBe('19'));
   });
 
   it('keeps a look with a queued vote out of the other mode', async () => {

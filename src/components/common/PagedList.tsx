@@ -36,7 +36,9 @@ export function PagedList<Item>({
   }
 
   function handleEndReached() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    // Loading a page would cancel a refetch, and a page that failed waits for Retry.
+    const canLoadPage = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+    if (canLoadPage) void query.fetchNextPage();
   }
 
   return (

@@ -15,11 +15,7 @@ export function LookDetailContent({ serverLook }: Props) {
 
   return (
     <>
-      <LookDetailHeader
-        look={look}
-        isOwnLook={isOwnLook}
-        pendingScoreChange={look.thingCount - serverLook.thingCount}
-      />
+      <LookDetailHeader look={look} isOwnLook={isOwnLook} />
       <LookComments look={look} header={<LookOverview look={look} isOwnLook={isOwnLook} />} />
     </>
   );

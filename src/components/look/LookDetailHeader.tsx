@@ -17,15 +17,12 @@ import { LookSafetyButton } from '../safety/LookSafetyButton';
 type Props = {
   look: Look;
   isOwnLook: boolean;
-  /** What the viewer's queued vote will add to the creator's score. */
-  pendingScoreChange: number;
 };
 
-export function LookDetailHeader({ look, isOwnLook, pendingScoreChange }: Props) {
+export function LookDetailHeader({ look, isOwnLook }: Props) {
   const { creator } = look;
   const { data: profile } = useProfile(creator.id);
-  const scoreText =
-    profile && `${formatCount(profile.thingScore + pendingScoreChange)} THING score`;
+  const scoreText = profile && `${formatCount(profile.thingScore)} THING score`;
 
   const actions = isOwnLook ? (
     <OwnLookMenuButton look={look} />

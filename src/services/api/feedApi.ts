@@ -3,9 +3,13 @@ import { apiClient } from './apiClient';
 
 export const MAX_EXCLUDED_LOOK_COUNT = 100;
 
-export async function getFeedPage(mode: FeedMode, excludedLookIds: string[]): Promise<Look[]> {
+export async function getFeedPage(
+  mode: FeedMode,
+  limit: number,
+  excludedLookIds: string[],
+): Promise<Look[]> {
   const { data } = await apiClient.get<FeedPage>('/feed', {
-    params: { mode, excludedLookIds: excludedLookIds.join(',') || undefined },
+    params: { mode, limit, excludedLookIds: excludedLookIds.join(',') || undefined },
   });
   return data.items;
 }
