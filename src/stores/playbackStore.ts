@@ -1,11 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
 import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audio';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { navigationRef } from '../navigation/navigationRef';
 import { resolveMediaUrl } from '../services/api/apiClient';
 import { getAppServices } from '../services/appServices';
-import { setPlaybackMode } from '../services/audio/audioMode';
+import { acquireAudioSession, releaseAudioSession } from '../services/audio/audioSession';
 import { showErrorToast } from '../services/toast';
 import { getProtectedMediaSource } from './protectedMedia';
 import { useSessionStore } from './sessionStore';
@@ -28,7 +29,7 @@ export const usePlaybackStore = create<Playback>(() => IDLE_PLAYBACK);
 
 let loadedClip: { player?: AudioPlayer; cleanups: (() => void)[] } | undefined;
 
-export function stopPlayback(): void {
+function unloadClip(): void {
   loadedClip?.cleanups.forEach((cleanUp) => cleanUp());
   // Releasing stops the sound. On iOS, pause() deactivates the audio session 100 ms later, which
   // would end a recording that has just started.
@@ -36,6 +37,11 @@ export function stopPlayback(): void {
   loadedClip?.player?.release();
   loadedClip = undefined;
   usePlaybackStore.setState(IDLE_PLAYBACK);
+}
+
+export function stopPlayback(): void {
+  unloadClip();
+  void releaseAudioSession('player');
 }
 
 /** Stops the playback only if `audioUrl` is the loaded clip. */
@@ -91,8 +97,13 @@ async function getAudioSource({ audioUrl, isProtected }: ClipSource) {
 
 /** Replaces the loaded clip. It plays on while scrolled away, until a screen or sheet changes. */
 export async function startPlayback(source: ClipSource, positionSec = 0): Promise<void> {
-  stopPlayback();
+  unloadClip();
+  // expo-audio would resume the clip when the app returns to the foreground.
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'background') stopPlayback();
+  });
   const cleanups = [
+    () => appStateSubscription.remove(),
     navigationRef.addListener('state', stopPlayback),
     useSheetStore.subscribe(stopPlayback),
     useSessionStore.subscribe(({ session }) => !session && stopPlayback()),
@@ -102,7 +113,10 @@ export async function startPlayback(source: ClipSource, positionSec = 0): Promis
   usePlaybackStore.setState({ audioUrl: source.audioUrl, status: 'loading', positionSec });
 
   try {
-    const [audioSource] = await Promise.all([getAudioSource(source), setPlaybackMode()]);
+    const [audioSource] = await Promise.all([
+      getAudioSource(source),
+      acquireAudioSession('player'),
+    ]);
     if (loadedClip !== clip) return;
     loadedClip.player = createAudioPlayer(audioSource, { updateInterval: PROGRESS_INTERVAL_MS });
     const subscription = loadedClip.player.addListener('playbackStatusUpdate', handlePlayerStatus);

@@ -52,7 +52,8 @@ export function WaveformSlider({ waveform, positionSec, durationSec, onSeek }: P
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" does not set the adjustable trait.
+        accessibilityRole="adjustable"
         aria-label="Playback position"
         aria-valuemin={0}
         aria-valuemax={durationSec}

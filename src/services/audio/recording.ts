@@ -7,7 +7,7 @@ import {
 import { AppState } from 'react-native';
 
 import { convertDecibelsToLevel } from '../../utils/waveform';
-import { setPlaybackMode, setRecordingMode } from './audioMode';
+import { acquireAudioSession, releaseAudioSession } from './audioSession';
 
 export const MIN_CLIP_DURATION_SEC = 1;
 export const MAX_CLIP_DURATION_SEC = 60;
@@ -87,14 +87,14 @@ async function runRecorder(recorder: AudioRecorder, controls: RecordingControls)
 
 /** Records one clip into the cache directory. The microphone permission must be granted. */
 export async function recordAudio(recorder: AudioRecorder, controls: RecordingControls) {
-  await setRecordingMode();
   try {
+    await acquireAudioSession('recorder');
     // Without options, iOS records over the previous file.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     const progress = await runRecorder(recorder, controls);
     if (!recorder.uri) throw new Error('recorder.uri is empty after the recording stopped');
     return { ...progress, uri: recorder.uri };
   } finally {
-    await setPlaybackMode();
+    await releaseAudioSession('recorder');
   }
 }

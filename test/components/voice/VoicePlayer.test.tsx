@@ -5,6 +5,7 @@ import { addVoiceComment } from '../../api/routes/comments';
 import { emitToRoom, isRoomJoined } from '../../api/sockets';
 import { pressButton } from '../../support/actions';
 import { recordClip, renderCommentsSheet } from '../../support/comments';
+import { setAppState } from '../../support/mocks/appState';
 import { mockAudio } from '../../support/mocks/expoAudio';
 import { navigateTo } from '../../support/renderApp';
 
@@ -56,8 +57,10 @@ describe('VoicePlayer', () => {
 
     emitToRoom(`look:${look.id}`, 'comment:new', addVoiceComment(look, { durationSec: 30 }));
 
-    expect(await screen.findByRole('slider', { value: { text: '0:00 of 0:30' } })).toBeVisible();
-    expect(screen.getByRole('slider', { value: { text: '0:04 of 0:10' } })).toBeVisible();
+    expect(
+      await screen.findByRole('adjustable', { value: { text: '0:00 of 0:30' } }),
+    ).toBeVisible();
+    expect(screen.getByRole('adjustable', { value: { text: '0:04 of 0:10' } })).toBeVisible();
   });
 
   it('resumes where it was paused', async () => {
@@ -105,14 +108,16 @@ describe('VoicePlayer', () => {
 
   it.each([
     ['its sheet closes', () => pressButton('Close')],
-    ['a recording starts', () => recordClip(2)],
-  ])('stops when %s', async (_description, runAction) => {
+    ['a clip is recorded', () => recordClip(2)],
+    ['the app moves to the background', () => setAppState('background')],
+  ])('stops and releases the audio session when %s', async (_description, runAction) => {
     await renderClips(1);
     const player = await playClip('0:10');
 
     await runAction();
 
     expect(player.release).toHaveBeenCalled();
+    expect(mockAudio.isSessionActive).toBe(false);
   });
 
   it('stops when its comment is deleted by someone else', async () => {

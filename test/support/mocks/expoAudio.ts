@@ -77,6 +77,7 @@ function createMockAudio() {
     recorder: new MockRecorder(),
     /** Every player that was created, oldest first. */
     players: [] as MockPlayer[],
+    isSessionActive: false,
     permission: 'granted' as 'granted' | 'denied' | 'undetermined',
   };
 }
@@ -94,6 +95,10 @@ jest.doMock('expo-audio', () => ({
   useAudioRecorder: () => mockAudio.recorder,
   setAudioModeAsync: jest.fn(async () => {}),
   getRecordingPermissionsAsync: async () => ({ granted: mockAudio.permission === 'granted' }),
+
+  async setIsAudioActiveAsync(isActive: boolean) {
+    mockAudio.isSessionActive = isActive;
+  },
 
   /** The user accepts the system prompt, which appears only while the permission is undetermined. */
   async requestRecordingPermissionsAsync() {
