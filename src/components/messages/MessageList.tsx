@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useKeyboardAutoScroll } from '../../hooks/useKeyboardAutoScroll';
 import { useLoadOlderMessages, useReadReceipt } from '../../queries/messages';
 import type { OutboxItem } from '../../stores/composerStore';
 import { spacing } from '../../styles/spacing';
@@ -37,6 +38,8 @@ export function MessageList({ conversation, history, outboxItems, onRetry }: Pro
   const visibleUnreadId = findLastUnreadId(rows, lastVisibleIndex);
   const hasUnreadBelow = findLastUnreadId(rows, rows.length) !== visibleUnreadId;
   useReadReceipt(conversation.id, visibleUnreadId);
+
+  useKeyboardAutoScroll(lastVisibleIndex === rows.length - 1, () => listRef.current?.scrollToEnd());
 
   const lastOutboxItemId = outboxItems.at(-1)?.id;
   useEffect(() => {
