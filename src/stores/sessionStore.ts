@@ -1,6 +1,8 @@
+import { z } from 'zod';
 import { create } from 'zustand';
 
 import { deleteCurrentUser, getCurrentUser } from '../services/api/accountApi';
+import { isRefusal } from '../services/api/apiError';
 import { logOut } from '../services/api/authApi';
 import { getAppServices } from '../services/appServices';
 import { startQueryPersistence, stopQueryPersistence } from '../services/queryPersistence';
@@ -11,7 +13,12 @@ import {
   storeUser,
 } from '../services/sessionStorage';
 import type { CurrentUser, Session } from '../types/api.generated';
-import { deleteUserStores, loadUserStores, unloadUserStores } from './createUserStore';
+import {
+  createUserStore,
+  deleteUserStores,
+  loadUserStores,
+  unloadUserStores,
+} from './createUserStore';
 
 type SessionState = {
   /** False until the stored session has been read at launch. */
@@ -20,6 +27,13 @@ type SessionState = {
 };
 
 export const useSessionStore = create<SessionState>(() => ({ isRestored: false, session: null }));
+
+/** `isRequested` holds from a request to delete the account until the server returns its user. */
+const useAccountDeletionStore = createUserStore(
+  'accountDeletion',
+  z.object({ isRequested: z.boolean() }),
+  () => ({ isRequested: false }),
+);
 
 /** Increases with each refresh and update, so that a late response cannot restore an older user. */
 let userRevision = 0;
@@ -58,6 +72,7 @@ export async function updateSessionUser(user: CurrentUser): Promise<void> {
   if (session?.user.id !== user.id) return;
   userRevision += 1;
   useSessionStore.setState({ session: { ...session, user } });
+  useAccountDeletionStore.setState({ isRequested: false });
   await storeUser(user);
 }
 
@@ -70,17 +85,26 @@ export async function refreshSessionUser(): Promise<void> {
   }
 }
 
-/** Ends the session on this device, and keeps the user's queue and drafts for their next sign-in. */
-export async function clearSession(): Promise<void> {
+async function deactivateSession(): Promise<void> {
   useSessionStore.setState({ session: null });
   unloadUserStores();
   await Promise.all([stopQueryPersistence(), deleteStoredSession()]);
 }
 
 async function deleteDeviceData(userId: string): Promise<void> {
-  await clearSession();
+  await deactivateSession();
   await deleteUserStores(userId);
   await getAppServices().fileStorage.deleteDirectory(userId);
+}
+
+/**
+ * Ends the session on this device. The user's queue and drafts are kept for their next sign-in,
+ * unless they have asked to delete the account.
+ */
+export async function clearSession(): Promise<void> {
+  const userId = getSession()?.user.id;
+  if (userId && useAccountDeletionStore.getState().isRequested) await deleteDeviceData(userId);
+  else await deactivateSession();
 }
 
 /** Revokes the session and deletes everything that the user stored on this device. */
@@ -94,6 +118,14 @@ export async function signOut(): Promise<void> {
 
 /** Takes `userId` because the server closes the socket, which can end the session mid-request. */
 export async function deleteAccount(userId: string): Promise<void> {
-  await deleteCurrentUser();
+  userRevision += 1;
+  useAccountDeletionStore.setState({ isRequested: true });
+  try {
+    await deleteCurrentUser();
+  } catch (error) {
+    // If only the response was lost, this request ends the session.
+    await refreshSessionUser();
+    if (isRefusal(error) || getSession()) throw error;
+  }
   await deleteDeviceData(userId);
 }

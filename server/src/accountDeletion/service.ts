@@ -1,9 +1,12 @@
 import { sql } from 'kysely';
 import { hashSecret } from '../auth/secrets.js';
 import type { CoreContext } from '../context.js';
+import type { JobName } from '../jobs/jobs.js';
 import { disconnectUser } from '../realtime/rooms.js';
 
-/** Erases the personal details and ends every session. `purgeDeletedAccounts` removes the content. */
+const PURGE_JOB_NAME: JobName = 'purge-expired-data';
+
+/** Erases the personal details, ends every session and queues the job that removes the content. */
 export async function deleteAccount({ db, io }: CoreContext, userId: string) {
   await db.transaction().execute(async (transaction) => {
     const { email, status } = await transaction
@@ -38,6 +41,10 @@ export async function deleteAccount({ db, io }: CoreContext, userId: string) {
       .execute();
     await transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
     await transaction.deleteFrom('magicTokens').where('email', '=', email).execute();
+    // The key merges this run with one that is already waiting.
+    await sql`select graphile_worker.add_job(${PURGE_JOB_NAME}, job_key => ${PURGE_JOB_NAME})`.execute(
+      transaction,
+    );
   });
   disconnectUser(io, userId);
 }
