@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { hasErrorCode, isRefusal } from '../services/api/apiError';
-import { createLook, updateLook } from '../services/api/looksApi';
+import { createLook, deleteLook, updateLook } from '../services/api/looksApi';
 import { uploadMedia } from '../services/api/mediaApi';
 import { getAppServices } from '../services/appServices';
 import type { CreateLookRequest, Look } from '../types/api.generated';
@@ -13,6 +13,8 @@ import {
 } from './lookDraftStore';
 
 export class MissingFileError extends Error {}
+
+class OutdatedLookError extends Error {}
 
 export class PhotoUploadError extends Error {
   readonly photoId: string;
@@ -48,11 +50,20 @@ async function uploadPhoto(photo: DraftPhoto, onProgress: (fraction: number) => 
   }
 }
 
+/** Whether `look` has exactly the draft's photos, in order. A photo's id is that of its upload. */
+export function hasDraftPhotos(look: Look): boolean {
+  const draftMediaIds = useLookDraftStore.getState().photos.map(({ mediaId }) => mediaId);
+  return look.photos.map(({ id }) => id).join() === draftMediaIds.join();
+}
+
 /** The API answers a repeated id with the first result, which lacks the edits made since. */
-function applyLaterEdits(look: Look, { caption, photos }: CreateLookRequest): Promise<Look> {
-  const publishedPhotos = photos
-    .map(({ mediaId, tags = [] }) => ({ id: mediaId, tags }))
-    .filter(({ id }) => look.photos.some((photo) => photo.id === id));
+async function applyLaterEdits(look: Look, { caption, photos }: CreateLookRequest): Promise<Look> {
+  // A published look's photos cannot be edited, so the look is replaced.
+  if (!hasDraftPhotos(look)) {
+    await deleteLook(look.id);
+    throw new OutdatedLookError(`Look ${look.id} was deleted because its photos were outdated`);
+  }
+  const publishedPhotos = photos.map(({ mediaId, tags = [] }) => ({ id: mediaId, tags }));
   return updateLook(look.id, { caption, photos: publishedPhotos });
 }
 
@@ -71,6 +82,7 @@ async function uploadAndCreateLook({ signal, onProgress }: SubmitOptions): Promi
   useLookDraftStore.setState({ submission: 'unconfirmed' });
   try {
     const look = await createLook(request);
+    assertNotAborted(signal);
     // A timed-out request can still complete after the check that did not find its look.
     return submission === 'notFound' ? await applyLaterEdits(look, request) : look;
   } catch (error) {
@@ -87,7 +99,10 @@ export async function submitLookDraft(options: SubmitOptions): Promise<Look> {
     return await uploadAndCreateLook(options);
   } catch (error) {
     // not_found: an earlier attempt published this id, and the user has deleted that look.
-    const isLookIdUsed = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'id_conflict');
+    const isLookIdUsed =
+      error instanceof OutdatedLookError ||
+      hasErrorCode(error, 'not_found') ||
+      hasErrorCode(error, 'id_conflict');
     if (!isLookIdUsed && !hasErrorCode(error, 'media_expired')) throw error;
 
     if (isLookIdUsed) useLookDraftStore.setState({ lookId: randomUUID(), submission: 'none' });

@@ -10,7 +10,7 @@ import { showErrorToast, showSuccessToast } from '../services/toast';
 import type { Look } from '../types/api.generated';
 import { refreshLookLists } from './lookCache';
 import { deleteLookDraft, useLookDraftStore } from './lookDraftStore';
-import { submitLookDraft } from './lookSubmission';
+import { hasDraftPhotos, submitLookDraft } from './lookSubmission';
 import { useSessionStore } from './sessionStore';
 
 type PublishState = {
@@ -93,6 +93,7 @@ export async function confirmSubmission(): Promise<void> {
   const isSuperseded =
     usePublishStore.getState().attempt !== null || useLookDraftStore.getState().lookId !== lookId;
   if (isSuperseded) return;
-  if (look) await completePublishing(look);
+  // A look with other photos comes from an earlier request, and the next attempt replaces it.
+  if (look && hasDraftPhotos(look)) await completePublishing(look);
   else useLookDraftStore.setState({ submission: 'notFound' });
 }

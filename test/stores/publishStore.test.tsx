@@ -1,6 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { useLookDraftStore } from '../../src/stores/lookDraftStore';
+import {
+  addDraftPhoto,
+  moveDraftPhoto,
+  removeDraftPhoto,
+  useLookDraftStore,
+} from '../../src/stores/lookDraftStore';
 import { startSession } from '../../src/stores/sessionStore';
 import { addLook, addSession, addUser, looks, media, users } from '../api/records';
 import { failNextRequest, failRequests, getRequests, pauseRequests } from '../api/requests';
@@ -208,9 +213,13 @@ describe('after a publish request with no response', () => {
     await waitForOwnLook();
     expect(looks.size).toBe(1);
   });
+});
 
-  it('keeps later edits when the first request completes after the check', async () => {
-    await renderTagging();
+describe('when the first request completes after the check', () => {
+  const ADDED_PHOTO = { uri: '3.jpg', width: 1200, height: 1600 };
+
+  beforeEach(async () => {
+    await renderTagging(['1.jpg', '2.jpg']);
     failNextRequest('POST /looks', 'connection_dropped');
     await pressButton('Publish');
     await screen.findByText("Your look wasn't published");
@@ -218,13 +227,47 @@ describe('after a publish request with no response', () => {
     addLook({
       id: body.id,
       creator: users.getAll()[0],
-      photos: [buildPhoto({ id: body.photos[0].mediaId })],
+      photos: body.photos.map(({ mediaId }) => buildPhoto({ id: mediaId })),
     });
+  });
 
+  it('keeps later tag edits', async () => {
     await addTag('Knot tee');
     await pressButton('Retry');
 
     await waitForOwnLook();
-    expect(looks.getAll()).toMatchObject([{ photos: [{ tags: [{ name: 'Knot tee' }] }] }]);
+    expect(looks.getAll()).toMatchObject([
+      { photos: [{ tags: [{ name: 'Knot tee' }] }, { tags: [] }] },
+    ]);
+    expect(getRequests('DELETE /looks/{id}')).toEqual([]);
+  });
+
+  it.each([
+    ['removed', () => removeDraftPhoto(useLookDraftStore.getState().photos[0]), ['2.jpg']],
+    ['added', () => addDraftPhoto(ADDED_PHOTO), ['1.jpg', '2.jpg', '3.jpg']],
+    ['moved', () => moveDraftPhoto(1, 0), ['2.jpg', '1.jpg']],
+  ])('replaces the look after a photo was %s', async (_description, editPhotos, expectedUris) => {
+    await act(async () => editPhotos());
+
+    await pressButton('Retry');
+
+    await waitForOwnLook();
+    expect(getUploadedUris().slice(-expectedUris.length)).toEqual(expectedUris);
+    const expectedPhotos = media
+      .getAll()
+      .slice(-expectedUris.length)
+      .map(({ id }) => ({ id }));
+    expect(looks.getAll()).toMatchObject([{ photos: expectedPhotos }]);
+  });
+
+  it('keeps the draft when the outdated look cannot be deleted', async () => {
+    await act(async () => moveDraftPhoto(1, 0));
+    failNextRequest('DELETE /looks/{id}');
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(getRequests('DELETE /looks/{id}')).toHaveLength(1));
+    await screen.findByText("Your look wasn't published");
+    expect(useLookDraftStore.getState().photos).toHaveLength(2);
   });
 });

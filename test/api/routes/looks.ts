@@ -11,7 +11,7 @@ export const lookRoutes: RouteHandlers = {
       caption,
       creator: viewer,
       photos: photos.map(({ mediaId, tags = [] }) =>
-        buildPhoto({ url: media.getOrThrow(mediaId).url, tags: tags.map(buildTag) }),
+        buildPhoto({ id: mediaId, url: media.getOrThrow(mediaId).url, tags: tags.map(buildTag) }),
       ),
     }),
 
