@@ -33,7 +33,7 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<StackParams>();
 
 // On iOS 26 the back gesture covers the whole screen, where it would take horizontal drags.
-const EDGE_BACK_GESTURE = { fullScreenGestureEnabled: false };
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function getAccountStage(user: CurrentUser | null) {
   if (!user) return 'signedOut';
@@ -50,7 +50,7 @@ export function StackNavigator({ user }: Props) {
   const stage = getAccountStage(user);
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {stage === 'signedOut' && (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
@@ -65,22 +65,14 @@ export function StackNavigator({ user }: Props) {
       {stage === 'active' && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen
-            name="LookDetail"
-            component={LookDetailScreen}
-            options={EDGE_BACK_GESTURE}
-          />
+          <Stack.Screen name="LookDetail" component={LookDetailScreen} />
           <Stack.Screen
             name="NewLook"
             component={NewLookScreen}
             options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
           />
-          <Stack.Screen
-            name="TagProducts"
-            component={TagProductsScreen}
-            options={EDGE_BACK_GESTURE}
-          />
-          <Stack.Screen name="EditLook" component={EditLookScreen} options={EDGE_BACK_GESTURE} />
+          <Stack.Screen name="TagProducts" component={TagProductsScreen} />
+          <Stack.Screen name="EditLook" component={EditLookScreen} />
           <Stack.Screen name="UserProfile" component={UserProfileScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="FollowList" component={FollowListScreen} />

@@ -7,6 +7,7 @@ import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '../components/common/AppPressable';
+import { TAB_ROLE } from '../components/common/tabRole';
 import { useUnreadTotal } from '../queries/unreadCounts';
 import { colors } from '../styles/colors';
 import { radii, spacing } from '../styles/spacing';
@@ -31,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <TabBarItem label="Feed" icon={CardsIcon} {...getTabProps('Feed')} />
       <TabBarItem label="Leaderboard" icon={TrophyIcon} {...getTabProps('Leaderboard')} />
       <AppPressable
-        role="tab"
+        role={TAB_ROLE}
         aria-label="Create"
         onPress={() => navigation.navigate('NewLook')}
         style={styles.createTarget}

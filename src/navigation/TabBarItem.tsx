@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppPressable } from '../components/common/AppPressable';
 import { AppText } from '../components/common/AppText';
 import { Badge } from '../components/common/Badge';
+import { TAB_ROLE } from '../components/common/tabRole';
 import { colors } from '../styles/colors';
 import { spacing } from '../styles/spacing';
 import { formatBadgeCount } from '../utils/format';
@@ -21,7 +22,7 @@ export function TabBarItem({ label, icon: TabIcon, isSelected, unreadCount = 0, 
 
   return (
     <AppPressable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
       onPress={onPress}

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/components/common/tabRole';
 import { pressButton, pressControl } from '../support/actions';
 import { addUser } from '../api/records';
 import { failNextRequest, getRequests } from '../api/requests';
 import { addReportGroup, reportGroups } from '../api/routes/safety';
 import { buildPhoto, buildTag } from '../support/factories';
-import { renderApp } from '../support/renderApp';
+import { getCurrentRoute, renderApp } from '../support/renderApp';
 
 function renderConsole() {
   const user = addUser({ handle: 'robin', role: 'moderator' });
@@ -32,7 +33,7 @@ it('summarises a look with its status and link hosts', async () => {
   expect(await screen.findByRole('button', { name: /Look · 5 reports/ })).toHaveTextContent(
     /Auto-hidden.*90% off.*first\.example, second\.example/,
   );
-  expect(await screen.findByRole('tab', { name: 'Open 1' })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Open 1' })).toBeSelected();
 });
 
 it('opens every photo and link of a look, requested with the session', async () => {
@@ -45,6 +46,26 @@ it('opens every photo and link of a look, requested with the session', async () 
   expect(screen.getByLabelText('Photo 2 of 2').props.source).toMatchObject([
     { headers: { Authorization: expect.stringMatching(/^Bearer [\w-]{36}$/) } },
   ]);
+});
+
+it('exposes the photos of a look to screen readers', async () => {
+  addReportedLook();
+  await renderConsole();
+
+  await pressButton(/Look · 5 reports/);
+
+  expect(await screen.findByLabelText('Photo 1 of 2')).toHaveProp('accessible', true);
+});
+
+it.each(['author', 'reporter'] as const)("opens the %s's profile from a report", async (party) => {
+  const { author, reports } = addReportGroup();
+  const user = { author, reporter: reports[0].reporter }[party];
+  await renderConsole();
+  await pressButton(/1 report/);
+
+  await pressButton(new RegExp(`@${user.handle}\\b`));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'UserProfile', params: { userId: user.id } });
 });
 
 it('shows a player for a voice comment', async () => {
@@ -63,7 +84,7 @@ it('lists a dismissed report under Resolved with its moderator', async () => {
 
   await pressButton('Dismiss');
   await screen.findByText('Nothing to review');
-  await pressControl('tab', 'Resolved');
+  await pressControl(TAB_ROLE, 'Resolved');
 
   expect(await screen.findByText('Dismissed by @robin')).toBeOnTheScreen();
 });
@@ -89,7 +110,7 @@ it.each([
 ])('reverses a decision with %s', async (buttonName, expectedText) => {
   addReportGroup({ availableActions: ['restore', 'unsuspend'] }, 'resolved');
   await renderConsole();
-  await pressControl('tab', 'Resolved');
+  await pressControl(TAB_ROLE, 'Resolved');
 
   await pressButton(buttonName);
 

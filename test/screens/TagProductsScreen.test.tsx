@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
+import { TAB_ROLE } from '../../src/components/common/tabRole';
 import { getRequests } from '../api/requests';
 import { pressButton, pressControl } from '../support/actions';
 import {
@@ -128,10 +129,10 @@ describe('tag form', () => {
 
 it('refuses Publish and opens the invalid tag of another photo', async () => {
   await renderTagging(['1.jpg', '2.jpg']);
-  await pressControl('tab', /^Photo 2/);
+  await pressControl(TAB_ROLE, /^Photo 2/);
   await addTag('Knot tee', { Link: 'http://shop.test' });
   await pressButton('Close');
-  await pressControl('tab', /^Photo 1/);
+  await pressControl(TAB_ROLE, /^Photo 1/);
 
   await pressButton('Publish');
 

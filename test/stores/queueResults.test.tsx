@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/components/common/tabRole';
 import { enqueueAction, useQueueStore } from '../../src/stores/queueStore';
 import type { QueuedAction } from '../../src/utils/queuedActions';
 import { addLook, addUser } from '../api/records';
@@ -54,7 +55,7 @@ describe('an accepted action, before its refetch', () => {
   it('keeps the top Following card through a follow', async () => {
     const look = addLook({ creator: addUser({ isFollowing: true }) });
     await renderFeed(look);
-    await pressControl('tab', 'Following');
+    await pressControl(TAB_ROLE, 'Following');
     const photo = await findLookPhoto(look);
     pauseRequests('GET /feed');
 

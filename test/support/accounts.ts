@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/components/common/tabRole';
 import { TEST_PASSWORD } from '../api/records';
 import { fillField, pressButton } from './actions';
 
 export function findFeedTab() {
-  return screen.findByRole('tab', { name: 'Feed' });
+  return screen.findByRole(TAB_ROLE, { name: 'Feed' });
 }
 
 export function findWelcomeHeading() {

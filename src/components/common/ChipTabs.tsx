@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/spacing';
 import { Chip } from './Chip';
+import { TAB_ROLE } from './tabRole';
 
 type Props<Value> = {
   options: readonly { value: Value; label: string }[];
@@ -15,7 +16,7 @@ export function ChipTabs<Value extends string>({ options, value, onChange }: Pro
       {options.map((option) => (
         <Chip
           key={option.value}
-          role="tab"
+          role={TAB_ROLE}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -47,14 +47,17 @@ function PresentedSheet({ accessibilityLabel, onClose, children, ...sizing }: Pr
   });
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     const unregisterSheet = registerSheet(sheetId);
     // The library ignores Android's Back button.
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () =>
       handleBackPress(),
     );
     return () => {
+      // The library's own close on unmount is cancelled by the keyboard's hide event.
+      modal?.dismiss();
       Keyboard.dismiss();
       unregisterSheet();
       backSubscription.remove();
@@ -88,6 +91,10 @@ function PresentedSheet({ accessibilityLabel, onClose, children, ...sizing }: Pr
       <NavigationContext value={navigation}>
         <IsInsideSheetContext value>
           <View
+            // A flattened view has no native view to receive the escape gesture.
+            collapsable={false}
+            // React Native does not map aria-modal to this prop.
+            accessibilityViewIsModal={!isCovered}
             role="dialog"
             aria-modal={!isCovered}
             aria-hidden={isCovered}

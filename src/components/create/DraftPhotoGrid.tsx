@@ -75,6 +75,7 @@ export function DraftPhotoGrid({ photos, picker }: Props) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  // Yoga ignores the aspectRatio of a stretched child in a wrapping row.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: TILE_GAP },
   largeSource: { flex: 1, aspectRatio: PHOTO_ASPECT_RATIO },
 });

@@ -7,6 +7,7 @@ import type { EditablePhoto } from '../../utils/lookEditing';
 import { isProductValid } from '../../utils/productForm';
 import { AppPressable } from '../common/AppPressable';
 import { Badge } from '../common/Badge';
+import { TAB_ROLE } from '../common/tabRole';
 import { PhotoPreview } from './PhotoPreview';
 
 const VALID_BADGE_COLORS = { background: 'surface', color: 'text' } as const;
@@ -24,7 +25,7 @@ export function PhotoSelector({ photos, selectedPhotoId, onSelect }: Props) {
       {photos.map((photo, photoIndex) => (
         <AppPressable
           key={photo.id}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={`Photo ${photoIndex + 1}, ${formatQuantity(photo.tags.length, 'tag')}`}
           aria-selected={photo.id === selectedPhotoId}
           onPress={() => onSelect(photo.id)}

@@ -16,6 +16,7 @@ export function EvidenceImage({ url, alt, ...props }: Props) {
   return (
     <Image
       source={source}
+      accessible={alt !== ''}
       accessibilityLabel={alt}
       cachePolicy="memory"
       recyclingKey={url}

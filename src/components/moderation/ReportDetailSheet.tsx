@@ -1,10 +1,14 @@
 import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { sizes, spacing } from '../../styles/spacing';
 import type { ReportGroup } from '../../types/api.generated';
 import { getGroupTitle } from '../../utils/moderationLabels';
 import { formatParticipant } from '../../utils/messages';
 import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
 import { MenuGroup } from '../common/MenuGroup';
+import { ProfileLink } from '../common/ProfileLink';
 import { Sheet } from '../common/Sheet';
 import { Evidence } from './Evidence';
 import { ReportRow } from './ReportRow';
@@ -27,7 +31,12 @@ export function ReportDetailSheet({ group, onClose }: Props) {
 
   return (
     <Sheet title={getGroupTitle(group)} onClose={onClose}>
-      {renderSectionTitle(`From ${formatParticipant(group.author)}, as reported`)}
+      <ProfileLink user={group.author} style={styles.author}>
+        <Avatar user={group.author} size={32} />
+        <AppText variant="captionStrong" color="textSecondary" style={styles.authorText}>
+          From {formatParticipant(group.author)}, as reported
+        </AppText>
+      </ProfileLink>
       <Evidence preview={group.preview} />
       {group.earlierPreviews.map((preview, versionIndex) => (
         <Fragment key={versionIndex}>
@@ -46,3 +55,13 @@ export function ReportDetailSheet({ group, onClose }: Props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  author: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  authorText: { flex: 1 },
+});

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/spacing';
+import { MAX_CONTROL_FONT_SCALE } from '../../styles/typography';
 import type { Profile } from '../../types/api.generated';
 import { formatCount } from '../../utils/format';
 import { AppPressable } from '../common/AppPressable';
@@ -15,12 +16,16 @@ const FOLLOW_TILES = [
   { relation: 'following', label: 'Following', countField: 'followingCount' },
 ] as const;
 
+// Without a flexBasis, Yoga measures a row of growing children at the full width.
+const FOLLOW_TILES_WIDTH = 170;
+
 type Props = {
   profile: Profile;
 };
 
 export function ProfileStats({ profile }: Props) {
   const navigation = useStackNavigation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CONTROL_FONT_SCALE);
   // The score is live and the rank is a snapshot, which can outlast the last vote.
   const rank = profile.thingScore > 0 ? profile.rank : null;
   const rankText = rank === null ? 'Unranked' : `#${rank.toLocaleString('en-US')}`;
@@ -41,7 +46,7 @@ export function ProfileStats({ profile }: Props) {
           THING score
         </ControlText>
       </View>
-      <View style={styles.followTiles}>
+      <View style={[styles.followTiles, { flexBasis: FOLLOW_TILES_WIDTH * fontScale }]}>
         {FOLLOW_TILES.map(({ relation, label, countField }) => (
           <AppPressable
             key={relation}
