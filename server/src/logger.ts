@@ -1,4 +1,4 @@
-import { pino, type LevelWithSilent } from 'pino';
+import { destination, pino, type LevelWithSilent } from 'pino';
 
 /** Keeps only these properties, because library errors carry request bodies and row values. */
 export function serializeError(error: unknown): object {
@@ -12,5 +12,7 @@ export function serializeError(error: unknown): object {
 }
 
 export function createLogger(level: LevelWithSilent) {
-  return pino({ level, serializers: { err: serializeError } });
+  // Buffering saves a system call per request. pino flushes the buffer when the process exits.
+  const output = destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+  return pino({ level, serializers: { err: serializeError } }, output);
 }

@@ -18,7 +18,10 @@ import { tagRoutes } from './tags/routes.js';
 import { userRoutes } from './users/routes.js';
 import { voteRoutes } from './votes/routes.js';
 
+// Express tries routes in order, so the most frequent come first.
 export const routes: Route[] = [
+  ...voteRoutes,
+  ...feedRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...magicLinkRoutes,
@@ -27,8 +30,6 @@ export const routes: Route[] = [
   ...mediaRoutes,
   ...lookRoutes,
   ...tagRoutes,
-  ...feedRoutes,
-  ...voteRoutes,
   ...commentRoutes,
   ...followRoutes,
   ...collectionRoutes,

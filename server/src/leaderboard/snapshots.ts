@@ -15,6 +15,8 @@ async function replaceSnapshot(transaction: Database, period: ScorePeriod, now: 
     .onConflict((conflict) => conflict.column('period').doUpdateSet(board))
     .execute();
   await transaction.deleteFrom('scoreSnapshots').where('period', '=', period).execute();
+  // With the default of 4 MB, the join and the ranking spill to disk at about 100,000 looks.
+  await sql`set local work_mem = '64MB'`.execute(transaction);
   await sql`
     insert into score_snapshots (creator_id, period, period_start, score, rank, position)
     select creator_id, ${period}, ${board.periodStart}, score,

@@ -20,8 +20,10 @@ export async function up(db: Kysely<unknown>) {
       created_at timestamptz(3) not null default now(),
       check ((status = 'hidden') = (hidden_reason is not null))
     ) with (fillfactor = 85);
-    create index looks_feed_index on looks (feed_score desc) where status = 'published';
-    create index looks_creator_index on looks (creator_id, created_at desc, id desc);
+    create index looks_feed_index on looks (feed_score desc) include (id, creator_id)
+      where status = 'published';
+    create index looks_creator_index on looks (creator_id, created_at desc, id desc)
+      include (status);
 
     create table look_media (
       id uuid primary key references media on delete cascade,
