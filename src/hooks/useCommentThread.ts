@@ -5,11 +5,12 @@ import { postComment, useComments } from '../queries/comments';
 import { cancelEmptyReply, updateComposerDraft } from '../stores/composerStore';
 import type { QuotedComment } from '../types/api.generated';
 import { createQuote } from '../utils/comments';
+import { getThreadKey } from '../utils/threadKeys';
 import { useOutbox } from './useOutbox';
 
 /** What a look's comment list and its composer share. */
 export function useCommentThread(lookId: string, creatorId: string) {
-  const threadKey = `look:${lookId}`;
+  const threadKey = getThreadKey('look', lookId);
   const inputRef = useRef<TextInput>(null);
   const query = useComments(lookId);
   const outbox = useOutbox(

@@ -1,8 +1,15 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { type OutboxItem, type Submission, useComposerStore } from '../stores/composerStore';
-import { addOutboxItem, type Deliver, removeOutboxItem, sendOutboxItem } from '../stores/outbox';
+import {
+  addOutboxItem,
+  type Deliver,
+  registerOpenThread,
+  removeOutboxItem,
+  sendOutboxItem,
+} from '../stores/outbox';
 
 function isListed(item: OutboxItem, serverItems: { id: string }[] = []) {
   return serverItems.some(({ id }) => id === item.id);
@@ -16,6 +23,8 @@ export function useOutbox(threadKey: string, deliver: Deliver, serverItems?: { i
   const items = useComposerStore(
     useShallow(({ outbox }) => outbox.filter((item) => item.threadKey === threadKey)),
   );
+
+  useFocusEffect(useCallback(() => registerOpenThread(threadKey), [threadKey]));
 
   useEffect(() => {
     for (const item of items) {

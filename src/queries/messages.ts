@@ -3,11 +3,14 @@ import { useEffect } from 'react';
 
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
+import { isRefusal } from '../services/api/apiError';
 import { markConversationRead } from '../services/api/messagesApi';
 import { queryKeys } from '../services/queryKeys';
 import { fetchMessageHistory, loadOlderMessages } from '../stores/messageHistory';
 import { refreshInbox } from './unreadCounts';
 import { useScreenQuery } from './useScreenQuery';
+
+const READ_RECEIPT_RETRY_DELAY_MS = 2_000;
 
 export function useMessageHistory(conversationId: string) {
   return useScreenQuery({
@@ -27,12 +30,20 @@ export function useLoadOlderMessages(conversationId: string) {
 export function useReadReceipt(conversationId: string, lastMessageId: string | undefined): void {
   const isScreenVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
-  const { mutate: markRead } = useMutation({
+  const dueMessageId = isScreenVisible && isOnline ? lastMessageId : undefined;
+  const { mutate: markRead, error } = useMutation({
     mutationFn: (messageId: string) => markConversationRead(conversationId, messageId),
     onSuccess: refreshInbox,
   });
 
   useEffect(() => {
-    if (lastMessageId && isScreenVisible && isOnline) markRead(lastMessageId);
-  }, [lastMessageId, isScreenVisible, isOnline, markRead]);
+    if (dueMessageId) markRead(dueMessageId);
+  }, [dueMessageId, markRead]);
+
+  // The mutation's own `retry` option would continue after the screen or the session has closed.
+  useEffect(() => {
+    if (!dueMessageId || !error || isRefusal(error)) return;
+    const timer = setTimeout(() => markRead(dueMessageId), READ_RECEIPT_RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [dueMessageId, error, markRead]);
 }

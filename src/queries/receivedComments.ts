@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import {
@@ -8,10 +8,11 @@ import {
 } from '../services/api/receivedCommentsApi';
 import { refreshQueries } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
+import type { ReceivedComment } from '../types/api.generated';
 import { COMMENT_SUMMARY_KEY } from './unreadCounts';
 import { usePagedQuery } from './usePagedQuery';
 
-/** Lists received comments and marks them as read. Rows keep `isUnread` until the next refetch. */
+/** Lists received comments and marks them as read. `isUnread` holds until the screen closes. */
 export function useReceivedComments() {
   const query = usePagedQuery(queryKeys.receivedComments, (cursor) =>
     getReceivedCommentPage({ cursor }),
@@ -22,11 +23,20 @@ export function useReceivedComments() {
   });
   const isScreenVisible = useIsScreenVisible();
   // Marking during a refetch could clear comments before they have been listed as unread.
-  const hasUnread = !query.isFetching && query.data?.some((comment) => comment.isUnread);
+  const unreadComment = query.isFetching ? undefined : query.data?.find(({ readAt }) => !readAt);
+  const hasUnread = unreadComment !== undefined;
+
+  // Marking covers all comments, so only this visit can have set a later `readAt` than this.
+  const [unreadSince, setUnreadSince] = useState<string>();
+  if (unreadComment && !unreadSince) setUnreadSince(unreadComment.createdAt);
 
   useEffect(() => {
     if (isScreenVisible && hasUnread) markRead();
   }, [isScreenVisible, hasUnread, markRead]);
 
-  return query;
+  function isUnread({ readAt }: ReceivedComment): boolean {
+    return !readAt || (unreadSince !== undefined && readAt >= unreadSince);
+  }
+
+  return { query, isUnread };
 }

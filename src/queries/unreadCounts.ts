@@ -12,6 +12,10 @@ export function refreshInbox(): void {
   void refreshQueries(queryKeys.conversationList, UNREAD_CONVERSATIONS_KEY);
 }
 
+export function refreshUnreadCounts(): void {
+  void refreshQueries(queryKeys.unreadCounts);
+}
+
 export function useReceivedCommentSummary() {
   const { data } = useQuery({
     queryKey: COMMENT_SUMMARY_KEY,

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { StyleSheet } from 'react-native';
@@ -13,13 +14,24 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ConversationRow } from '../components/messages/ConversationRow';
 import { INBOX_AVATAR_SIZE } from '../components/messages/InboxRow';
 import { ReceivedCommentsLink } from '../components/messages/ReceivedCommentsLink';
+import { UnsentLinks } from '../components/messages/UnsentLinks';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useConversations } from '../queries/conversations';
+import { refreshUnreadCounts } from '../queries/unreadCounts';
+import { refreshQueries } from '../services/queryClient';
+import { queryKeys } from '../services/queryKeys';
 import { spacing } from '../styles/spacing';
 import type { TabScreenProps } from '../types/navigation';
 
 export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>) {
   const conversations = useConversations();
   const handleNewMessage = () => navigation.navigate('NewMessage');
+  const refreshProps = usePullToRefresh(() =>
+    refreshQueries(queryKeys.conversations, queryKeys.unreadCounts),
+  );
+
+  // The tab bar keeps the counts mounted, and no event reports a suspended or deleted sender.
+  useFocusEffect(refreshUnreadCounts);
 
   return (
     <Screen>
@@ -36,9 +48,15 @@ export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>) {
       />
       <PagedList
         query={conversations}
+        {...refreshProps}
         keyExtractor={(conversation) => conversation.id}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
-        ListHeaderComponent={<ReceivedCommentsLink />}
+        ListHeaderComponent={
+          <>
+            <ReceivedCommentsLink />
+            <UnsentLinks />
+          </>
+        }
         skeleton={<RowsSkeleton avatarSize={INBOX_AVATAR_SIZE} />}
         emptyState={
           <EmptyState

@@ -15,7 +15,7 @@ import { useReceivedComments } from '../queries/receivedComments';
 import type { ScreenProps } from '../types/navigation';
 
 export function ReceivedCommentsScreen({ navigation, route }: ScreenProps<'ReceivedComments'>) {
-  const comments = useReceivedComments();
+  const { query: comments, isUnread } = useReceivedComments();
   const [openCommentId, setOpenCommentId] = useState(route.params?.commentId);
   const openComment = comments.data?.find(({ id }) => id === openCommentId);
 
@@ -26,7 +26,11 @@ export function ReceivedCommentsScreen({ navigation, route }: ScreenProps<'Recei
         query={comments}
         keyExtractor={(comment) => comment.id}
         renderItem={({ item }) => (
-          <ReceivedCommentRow comment={item} onPress={() => setOpenCommentId(item.id)} />
+          <ReceivedCommentRow
+            comment={item}
+            isUnread={isUnread(item)}
+            onPress={() => setOpenCommentId(item.id)}
+          />
         )}
         skeleton={<RowsSkeleton avatarSize={INBOX_AVATAR_SIZE} />}
         emptyState={

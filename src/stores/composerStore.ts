@@ -72,7 +72,24 @@ export async function discardDraftClip(threadKey: string, clip: RecordedClip): P
   await getAppServices().fileStorage.deleteFile(clip.path);
 }
 
+export async function discardComposerDraft(threadKey: string): Promise<void> {
+  const clip = useComposerStore.getState().drafts[threadKey]?.clip;
+  updateComposerDraft(threadKey, EMPTY_DRAFT);
+  if (clip) await getAppServices().fileStorage.deleteFile(clip.path);
+}
+
+function hasContent({ text, clip }: Draft = EMPTY_DRAFT): boolean {
+  return text.trim() !== '' || clip !== null;
+}
+
+export function useHasUnsentContent(threadKey: string): boolean {
+  return useComposerStore(
+    ({ drafts, outbox }) =>
+      hasContent(drafts[threadKey]) || outbox.some((item) => item.threadKey === threadKey),
+  );
+}
+
 export function hasComposerDrafts(): boolean {
   const { drafts, outbox } = useComposerStore.getState();
-  return outbox.length > 0 || Object.values(drafts).some(({ text, clip }) => text.trim() || clip);
+  return outbox.length > 0 || Object.values(drafts).some(hasContent);
 }

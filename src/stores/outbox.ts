@@ -5,7 +5,14 @@ import { hasErrorCode } from '../services/api/apiError';
 import { getErrorMessage } from '../services/api/errorMessages';
 import { uploadMedia } from '../services/api/mediaApi';
 import { getAppServices } from '../services/appServices';
-import { type OutboxItem, type Submission, useComposerStore } from './composerStore';
+import { showErrorToast } from '../services/toast';
+import { parseThreadKey } from '../utils/threadKeys';
+import {
+  discardComposerDraft,
+  type OutboxItem,
+  type Submission,
+  useComposerStore,
+} from './composerStore';
 
 export type DeliveryRequest =
   | { id: string; kind: 'text'; body: string }
@@ -18,6 +25,15 @@ export type Deliver = (request: DeliveryRequest, quotedId?: string) => Promise<u
 export const useSendingStore = create<{ itemIds: string[] }>(() => ({ itemIds: [] }));
 
 const lastDeliveryByThread = new Map<string, Promise<void>>();
+
+/** A key repeats when its thread is open on several screens. */
+const openThreadKeys: string[] = [];
+
+/** Suppresses failure toasts for a thread that shows its own, until the result is called. */
+export function registerOpenThread(threadKey: string): () => void {
+  openThreadKeys.push(threadKey);
+  return () => openThreadKeys.splice(openThreadKeys.indexOf(threadKey), 1);
+}
 
 function findItem(itemId: string): OutboxItem | undefined {
   return useComposerStore.getState().outbox.find(({ id }) => id === itemId);
@@ -38,6 +54,20 @@ export function addOutboxItem(threadKey: string, submission: Submission): Outbox
 export async function removeOutboxItem({ id, content }: OutboxItem): Promise<void> {
   useComposerStore.setState(({ outbox }) => ({ outbox: outbox.filter((item) => item.id !== id) }));
   if (content.kind === 'voice') await getAppServices().fileStorage.deleteFile(content.clip.path);
+}
+
+/** Deletes a thread's draft and unsent items, with their clips. */
+export async function discardThread(threadKey: string): Promise<void> {
+  const items = useComposerStore.getState().outbox.filter((item) => item.threadKey === threadKey);
+  await Promise.all([discardComposerDraft(threadKey), ...items.map(removeOutboxItem)]);
+}
+
+function recordFailure(itemId: string, error: unknown): void {
+  updateItem(itemId, { errorMessage: getErrorMessage(error) });
+  const item = findItem(itemId);
+  if (!item || openThreadKeys.includes(item.threadKey)) return;
+  const { contentName } = parseThreadKey(item.threadKey);
+  showErrorToast(`Your ${contentName} wasn't sent. Retry it from Messages.`);
 }
 
 async function deliverItem(itemId: string, deliver: Deliver): Promise<void> {
@@ -67,7 +97,7 @@ async function attemptDelivery(itemId: string, deliver: Deliver): Promise<void> 
       updateItem(itemId, { mediaId: undefined });
       return attemptDelivery(itemId, deliver);
     }
-    updateItem(itemId, { errorMessage: getErrorMessage(error) });
+    recordFailure(itemId, error);
   }
 }
 

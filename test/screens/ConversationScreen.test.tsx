@@ -7,7 +7,7 @@ import { addLook, addUser } from '../api/records';
 import { failNextRequest, failRequests, getRequests, pauseRequests } from '../api/requests';
 import { addConversation, addMessage, conversations, messages } from '../api/routes/messages';
 import { isRoomJoined } from '../api/sockets';
-import { fillField, pressButton } from '../support/actions';
+import { fillField, pressButton, pressControl } from '../support/actions';
 import { setAppState } from '../support/mocks/appState';
 import { emitToUser } from '../support/realtime';
 import { getCurrentRoute, navigateTo, renderApp, setOnline } from '../support/renderApp';
@@ -111,6 +111,17 @@ describe('receiving', () => {
     await waitFor(() => expect(message.readAt).not.toBeNull());
   });
 
+  it('retries a read receipt that failed', async () => {
+    const { user, conversation } = await renderConversation();
+    const message = addMessage(conversation);
+    failNextRequest(READ_ROUTE);
+
+    await emitToUser(user, 'message:new', message);
+
+    await waitFor(() => expect(message.readAt).not.toBeNull());
+    expect(getRequests(READ_ROUTE)).toHaveLength(2);
+  });
+
   it.each([
     ['the app is in the background', () => setAppState('background'), () => setAppState('active')],
     [
@@ -166,6 +177,21 @@ describe('receiving', () => {
 
     expect(await screen.findByText('Hello')).toBeOnTheScreen();
   });
+});
+
+it('offers to report a sender who blocks the viewer', async () => {
+  const { user, conversation } = await renderConversation({ body: 'Hello' });
+  conversations.delete(conversation.id);
+  await emitToUser(user, 'user:unavailable', { userId: conversation.user.id });
+
+  await pressButton('Report');
+  await pressControl('radio', /^Harassment/);
+  await pressButton('Send report');
+
+  await screen.findByText('Report sent. Thank you.');
+  expect(getRequests('POST /reports')).toMatchObject([
+    { body: { targetType: 'user', targetId: conversation.user.id } },
+  ]);
 });
 
 describe('a received message', () => {

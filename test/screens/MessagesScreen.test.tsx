@@ -1,12 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/components/common/tabRole';
+import { queryClient } from '../../src/services/queryClient';
 import { addLook, addUser } from '../api/records';
-import { addComment } from '../api/routes/comments';
-import { addConversation, addMessage } from '../api/routes/messages';
+import { addComment, comments } from '../api/routes/comments';
+import { addConversation, addMessage, messages } from '../api/routes/messages';
+import { isRoomJoined } from '../api/sockets';
 import { fillField, pressButton } from '../support/actions';
 import { setAppState } from '../support/mocks/appState';
 import { emitToUser } from '../support/realtime';
-import { renderApp } from '../support/renderApp';
+import { navigateTo, renderApp } from '../support/renderApp';
 
 const route = { name: 'Tabs', params: { screen: 'Messages' } } as const;
 
@@ -37,7 +41,7 @@ it('updates the list and the tab badge when a message arrives', async () => {
   await emitToUser(user, 'message:new', addMessage(addConversation(user), { body: 'Hello' }));
 
   expect(await screen.findByText('Hello')).toBeOnTheScreen();
-  expect(await screen.findByRole('tab', { name: 'Messages, 1 unread' })).toBeOnTheScreen();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Messages, 1 unread' })).toBeOnTheScreen();
 });
 
 it('fetches what it missed when the app returns to the foreground', async () => {
@@ -58,7 +62,27 @@ it('previews a new comment and counts it in the tab badge', async () => {
   await emitToUser(user, 'comment:new', comment);
 
   expect(await screen.findByText('@june_k: True to size?')).toBeOnTheScreen();
-  expect(await screen.findByRole('tab', { name: 'Messages, 1 unread' })).toBeOnTheScreen();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Messages, 1 unread' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['is shown again', () => navigateTo({ name: 'NewMessage' }).then(() => pressButton('Back'))],
+  ['is pulled to refresh', async () => fireEvent(screen.UNSAFE_getByType(FlashList), 'refresh')],
+])('clears the badge of removed content when it %s', async (_description, refreshScreen) => {
+  const user = addUser();
+  addMessage(addConversation(user));
+  addComment(addLook({ creator: user }));
+  await renderApp({ user, route });
+  await screen.findByRole(TAB_ROLE, { name: 'Messages, 2 unread' });
+  await waitFor(() => expect(isRoomJoined(`user:${user.id}`)).toBe(true));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  messages.clear();
+  comments.clear();
+
+  await refreshScreen();
+
+  expect(await screen.findByText('Feedback on your looks')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByRole(TAB_ROLE, { name: /unread/ })).toBeNull());
 });
 
 it('starts a conversation from New message', async () => {

@@ -1,15 +1,23 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '../../src/services/queryClient';
 import { addLook, addUser } from '../api/records';
 import { getRequests } from '../api/requests';
 import { addComment } from '../api/routes/comments';
-import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/actions';
+import { sendComment } from '../support/comments';
+import { renderApp, restartApp } from '../support/renderApp';
 
 async function renderReceivedComment() {
   const user = addUser();
   addComment(addLook({ creator: user }), { body: 'True to size?' });
   await renderApp({ user, route: { name: 'ReceivedComments' } });
   return screen.findByRole('button', { name: /True to size/ });
+}
+
+async function waitUntilMarkedRead() {
+  await waitFor(() => expect(getRequests('POST /me/received-comments/read')).not.toEqual([]));
+  await waitFor(() => expect(queryClient.isMutating() + queryClient.isFetching()).toBe(0));
 }
 
 it('marks the listed comments as read', async () => {
@@ -22,4 +30,30 @@ it("opens the look's comments, ready to reply", async () => {
   await userEvent.press(await renderReceivedComment());
 
   expect(await screen.findByRole('button', { name: 'Cancel reply' })).toBeOnTheScreen();
+});
+
+it('keeps the unread dots after a reply', async () => {
+  const row = await renderReceivedComment();
+  await waitUntilMarkedRead();
+  const requestCount = getRequests('GET /me/received-comments').length;
+
+  await userEvent.press(row);
+  await sendComment('It runs big');
+  await waitFor(() =>
+    expect(getRequests('GET /me/received-comments').length).toBeGreaterThan(requestCount),
+  );
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await pressButton('Close');
+
+  expect(await screen.findByLabelText('Unread')).toBeOnTheScreen();
+});
+
+it('shows no unread dots on the next visit', async () => {
+  await renderReceivedComment();
+  await waitUntilMarkedRead();
+
+  await restartApp({ route: { name: 'ReceivedComments' } });
+
+  await screen.findByText('True to size?');
+  expect(screen.queryByLabelText('Unread')).toBeNull();
 });

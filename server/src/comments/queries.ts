@@ -52,5 +52,7 @@ export async function getCommentPage(
     .executeTakeFirstOrThrow(() => new NotFoundError('Look', lookId));
   const query = selectVisibleComments(db, viewerId).where('comments.lookId', '=', lookId);
   const page = await getPage(query, { time: 'comments.createdAt', id: 'comments.id' }, pageQuery);
-  return { ...page, commentCount };
+  // The stored counter includes comments that this viewer may not see.
+  const isCompleteList = !pageQuery.cursor && !page.nextCursor;
+  return { ...page, commentCount: isCompleteList ? page.items.length : commentCount };
 }

@@ -63,7 +63,7 @@ async function countUnreadComments(db: Database, userId: string) {
 export async function getReceivedCommentPage(db: Database, userId: string, pageQuery: PageQuery) {
   const query = selectReceivedComments(db, userId).select([
     commentedLook.as('look'),
-    sql<boolean>`read_at is null`.as('isUnread'),
+    'receivedComments.readAt',
   ]);
   const sortColumns = {
     time: 'receivedComments.createdAt',

@@ -31,6 +31,15 @@ describe('GET /looks/:id/comments', () => {
     expect((await getCommentPage(reader, lookId)).items).toEqual([{ ...reply, replyTo: null }]);
   });
 
+  it('counts only the comments that the reader may see, when one page holds them all', async () => {
+    const { author, reader, lookId } = await createCommentThread();
+    await createTestComment(author, lookId);
+
+    await insertBlock(reader, author);
+
+    expect(await getCommentPage(reader, lookId)).toMatchObject({ items: [], commentCount: 0 });
+  });
+
   it('responds with 404 for a look that the reader may not see', async () => {
     const { reader, lookId } = await createCommentThread();
     await hideLook(lookId);

@@ -24,7 +24,7 @@ describe('GET /me/received-comments', () => {
 
     const expectedLook = { id: look.id, thumbnailUrl: look.photos[0].thumbnailUrl };
     expect(await getReceivedComments(creator)).toMatchObject({
-      items: [{ id, isUnread: true, look: expectedLook }],
+      items: [{ id, readAt: null, look: expectedLook }],
       unreadCount: 1,
     });
   });
@@ -53,7 +53,7 @@ describe('GET /me/received-comments', () => {
     await createTestComment(author, lookId);
 
     expect(await getReceivedComments(creator)).toMatchObject({
-      items: [{ isUnread: true }, { isUnread: false }],
+      items: [{ readAt: null }, { readAt: expect.any(String) }],
       unreadCount: 1,
     });
   });

@@ -15,6 +15,8 @@ export const COMMENT_AVATAR_SIZE = 36;
 export const COMMENT_PLAYER_STYLE = { maxWidth: 264 };
 
 const HEADER_HEIGHT = 24;
+// A negative margin lets a full-size touch target overlap the row's padding.
+const TOUCH_TARGET_MARGIN = (HEADER_HEIGHT - sizes.touchTarget) / 2;
 
 type Props = {
   author: UserSummary;
@@ -38,7 +40,9 @@ export function CommentLayout({ author, isCreator, createdAt, quote, actions, ch
       <View style={styles.content}>
         <View style={styles.header}>
           <View style={styles.byline}>
-            <ControlText variant="captionStrong">@{author.handle}</ControlText>
+            <ProfileLink user={author} style={styles.handle}>
+              <ControlText variant="captionStrong">@{author.handle}</ControlText>
+            </ProfileLink>
             <View style={styles.details}>
               {isCreator && <Badge label="Creator" background="accentMuted" style={styles.badge} />}
               <ControlText variant="caption" color="textSecondary">
@@ -75,12 +79,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
   },
+  handle: {
+    minHeight: sizes.touchTarget,
+    flexShrink: 1,
+    justifyContent: 'center',
+    marginVertical: TOUCH_TARGET_MARGIN,
+  },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   badge: { paddingHorizontal: 6, paddingVertical: 2 },
-  // The negative margins let full-size touch targets overlap the row's padding.
   actions: {
     flexDirection: 'row',
     marginRight: -spacing.md,
-    marginVertical: (HEADER_HEIGHT - sizes.touchTarget) / 2,
+    marginVertical: TOUCH_TARGET_MARGIN,
   },
 });

@@ -11,6 +11,7 @@ import { formatCommentsTitle } from '../../utils/comments';
 import { EmptyState } from '../common/EmptyState';
 import { ListSheet } from '../common/ListSheet';
 import { OfflinePill } from '../common/OfflinePill';
+import { DiscardUnsentFooter } from '../composer/DiscardUnsentFooter';
 import { CommentComposer } from './CommentComposer';
 import { CommentList } from './CommentList';
 
@@ -38,6 +39,7 @@ export function CommentsSheet({ lookId, creatorId, replyTo, onClose }: Props) {
           title="This look is no longer available"
           message="Its comments went with it."
         />
+        <DiscardUnsentFooter threadKey={thread.threadKey} />
       </ListSheet>
     );
   }

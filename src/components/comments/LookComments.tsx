@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCommentThread } from '../../hooks/useCommentThread';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useCommentCount } from '../../queries/comments';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/spacing';
 import type { Comment, Look } from '../../types/api.generated';
@@ -22,6 +23,7 @@ type Props = {
 
 export function LookComments({ look, header }: Props) {
   const thread = useCommentThread(look.id, look.creator.id);
+  const commentCount = useCommentCount(look.id) ?? look.commentCount;
   const listRef = useRef<FlashListRef<Comment>>(null);
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const isReadOnly = look.status !== 'published';
@@ -34,7 +36,7 @@ export function LookComments({ look, header }: Props) {
     <ScrollToCommentsContext value={scrollToComments}>
       <View onLayout={handleHeaderLayout}>{header}</View>
       <AppText role="heading" variant="heading" style={styles.title}>
-        {formatCommentsTitle(look.commentCount)}
+        {formatCommentsTitle(commentCount)}
       </AppText>
     </ScrollToCommentsContext>
   );

@@ -10,6 +10,7 @@ import { sendMessage } from '../../stores/messageHistory';
 import { spacing } from '../../styles/spacing';
 import type { Conversation } from '../../types/api.generated';
 import { MAX_MESSAGE_LENGTH } from '../../utils/messages';
+import { getThreadKey } from '../../utils/threadKeys';
 import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
 import { OfflinePill } from '../common/OfflinePill';
@@ -28,7 +29,7 @@ type Props = {
 /** A conversation's messages and its composer. */
 export function ConversationThread({ conversation }: Props) {
   const { id, canSend } = conversation;
-  const threadKey = `conversation:${id}`;
+  const threadKey = getThreadKey('conversation', id);
   const { data: history, error, refetch } = useMessageHistory(id);
   const outbox = useOutbox(threadKey, (request) => sendMessage(id, request), history?.items);
   const hasMessages = outbox.items.length > 0 || !!history?.items.length;

@@ -9,11 +9,12 @@ import { InboxRow } from './InboxRow';
 
 type Props = {
   comment: ReceivedComment;
+  isUnread: boolean;
   onPress: () => void;
 };
 
-export function ReceivedCommentRow({ comment, onPress }: Props) {
-  const { author, createdAt, isUnread, look, replyTo } = comment;
+export function ReceivedCommentRow({ comment, isUnread, onPress }: Props) {
+  const { author, createdAt, look, replyTo } = comment;
   const isReplyToViewer = replyTo?.author.id === useCurrentUser().id;
   const preview = getCommentPreview(comment);
 

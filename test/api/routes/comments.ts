@@ -8,7 +8,7 @@ import { createTable, getPage } from '../table';
 import type { RouteHandlers } from '../types';
 
 export const comments = createTable<Comment>();
-const readCommentIds = createTable<true>();
+const readAtByCommentId = createTable<string>();
 
 /** Adds a text comment, by a new user unless `author` is given. It emits no event. */
 export function addComment(
@@ -48,7 +48,7 @@ function listReceivedComments(viewer: UserSummary) {
       if (!isRecipient || comment.author.id === viewer.id || !photos[0]) return [];
       const { thumbnailUrl, thumbhash } = photos[0];
       const look = { id, creatorId: creator.id, thumbnailUrl, thumbhash };
-      return { ...comment, look, isUnread: !readCommentIds.has(comment.id) };
+      return { ...comment, look, readAt: readAtByCommentId.get(comment.id) ?? null };
     });
 }
 
@@ -85,11 +85,13 @@ export const commentRoutes: RouteHandlers = {
     const items = listReceivedComments(viewer);
     return {
       ...getPage(items, query),
-      unreadCount: items.filter(({ isUnread }) => isUnread).length,
+      unreadCount: items.filter(({ readAt }) => !readAt).length,
     };
   },
 
   'POST /me/received-comments/read': ({ viewer }) => {
-    for (const { id } of listReceivedComments(viewer)) readCommentIds.set(id, true);
+    for (const { id, readAt } of listReceivedComments(viewer)) {
+      readAtByCommentId.set(id, readAt ?? new Date().toISOString());
+    }
   },
 };

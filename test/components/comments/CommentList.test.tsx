@@ -1,13 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { refreshQueries } from '../../../src/services/queryClient';
+import { queryKeys } from '../../../src/services/queryKeys';
 import { addLook, addUser, looks } from '../../api/records';
-import { getRequests } from '../../api/requests';
+import { getRequests, pauseRequests } from '../../api/requests';
 import { addComment, comments } from '../../api/routes/comments';
 import { disconnectUser, emitToRoom, isRoomJoined } from '../../api/sockets';
 import { pressButton } from '../../support/actions';
 import { renderCommentsSheet, sendComment, typeComment } from '../../support/comments';
-import { renderApp } from '../../support/renderApp';
+import { getCurrentRoute, renderApp } from '../../support/renderApp';
 
 async function renderLiveComments() {
   const look = addLook();
@@ -27,6 +29,15 @@ describe('the Comments sheet', () => {
 
     expect(await screen.findAllByText('Creator')).toHaveLength(1);
     expect(screen.getByText('2 comments')).toBeVisible();
+  });
+
+  it("opens the author's profile from their handle", async () => {
+    const { author } = addComment(addLook(), { author: addUser({ handle: 'june' }) });
+    await renderCommentsSheet();
+
+    await pressButton('@june');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'UserProfile', params: { userId: author.id } });
   });
 
   it("updates the count on the look's card after a comment", async () => {
@@ -152,4 +163,18 @@ describe("a comment's menu on Look detail", () => {
     expect(await screen.findByText('No comments yet')).toBeVisible();
     expect(comments.size).toBe(0);
   });
+});
+
+it("titles Look detail's comments with the list's count, not with the look's counter", async () => {
+  const look = addLook();
+  addComment(look, { body: 'Great coat' });
+  await renderApp({ user: addUser(), route: { name: 'LookDetail', params: { lookId: look.id } } });
+  await screen.findByText('Great coat');
+  pauseRequests('GET /looks/{id}/comments');
+  Object.assign(look, { commentCount: 2, caption: 'Refetched' });
+
+  await act(() => refreshQueries(queryKeys.look(look.id)));
+
+  await screen.findByText(/Refetched/);
+  expect(screen.getByText('1 comment')).toBeOnTheScreen();
 });
