@@ -19,7 +19,8 @@ export async function convertToAac(recording: Blob): Promise<Blob> {
   const conversion = await Conversion.init({
     input: new Input({ source: new BlobSource(recording), formats: ALL_FORMATS }),
     output: new Output({ format: new Mp4OutputFormat(), target }),
-    audio: { codec: 'aac', numberOfChannels: 1, bitrate: BITS_PER_SECOND },
+    // The encoder can hang on the 32-bit float samples of a near-silent recording.
+    audio: { codec: 'aac', numberOfChannels: 1, bitrate: BITS_PER_SECOND, sampleFormat: 's16' },
   });
   await conversion.execute();
 

@@ -6,7 +6,7 @@ import type { ApiClient, TestUser } from './apiClient';
 import { startTouch } from './touch';
 
 // Covers a whole recording, and the browser's conversion of it to AAC.
-const PREVIEW_TIMEOUT_MS = 180_000;
+const PREVIEW_TIMEOUT_MS = 120_000;
 
 export function postComment(api: ApiClient, author: TestUser, lookId: string, body: string) {
   const request = { id: randomUUID(), kind: 'text', body };
