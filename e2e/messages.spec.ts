@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import type { Locator, Page, Route } from '@playwright/test';
 
 import type { Message } from '../src/types/api.generated';
 import type { TestUser } from './support/apiClient';
@@ -41,9 +41,14 @@ async function openOnBothDevices(openApp: (user: TestUser) => Promise<Page>) {
   return { miaPage, lenaPage };
 }
 
-async function scrollMessages(page: Page, deltaY: number) {
-  await page.mouse.move(300, 300);
-  await page.mouse.wheel(0, deltaY);
+/** Retries, because FlashList undoes a scroll that arrives during its initial layout. */
+async function scrollUpTo(target: Locator) {
+  const { mouse } = target.page();
+  await mouse.move(300, 300);
+  await expect(async () => {
+    await mouse.wheel(0, -5000);
+    await expect(target).toBeInViewport({ ratio: 1, timeout: 1000 });
+  }).toPass();
 }
 
 test('each new text appears on the other device within 2 seconds', async ({ openApp }) => {
@@ -114,8 +119,7 @@ test('loading earlier messages keeps the scroll position', async ({ server, open
   await page.route(/messages\?cursor=/, (route) => void heldRoutes.push(route));
   await openConversation(page, 'lena');
   await expect(getReceivedText(page, 'Message 60')).toBeInViewport();
-  await scrollMessages(page, -5000);
-  await expect(page.getByLabel('Loading earlier messages')).toBeInViewport({ ratio: 1 });
+  await scrollUpTo(page.getByLabel('Loading earlier messages'));
   const oldestBubble = getReceivedText(page, 'Message 21');
   const expectedBox = await oldestBubble.boundingBox();
 
@@ -149,8 +153,7 @@ test('a message below the visible ones stays unread until it is shown', async ({
   const page = await openApp(mia);
   await openConversation(page, 'lena');
   await expect.poll(listUnread).toEqual([]);
-  await scrollMessages(page, -5000);
-  await expect(getReceivedText(page, 'Message 0')).toBeInViewport();
+  await scrollUpTo(getReceivedText(page, 'Message 0'));
 
   await sendApiMessage(api, lena, mia, { body: 'One more thing' });
   const newMessagesButton = page.getByRole('button', { name: 'New messages' });
