@@ -78,13 +78,23 @@ test('Create look, Edit look and Delete look', async ({ api, openApp }) => {
 
   await tapButton('Cancel');
   await page.unrouteAll();
-  await page.route(/\/looks/, (route) => route.abort());
+  await page.route('**/looks', (route) =>
+    route.fulfill({ status: 429, json: { error: { code: 'look_limit_reached' } } }),
+  );
   await tapButton('Publish');
+  await expect(page.getByText("You've posted 20 looks")).toBeVisible();
+  await captureScreen(page, 'create-daily-limit');
+
+  await page.route(/\/looks/, (route) => route.abort());
+  await tapButton('Retry');
   await expect(page.getByText("We can't tell yet")).toBeVisible();
   await captureScreen(page, 'create-unconfirmed');
 
   await page.unrouteAll();
   await tapButton('Retry');
+  await page.getByText('0 opened the link', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'own-look-tag-activity');
+
   await tapButton('Edit or delete look');
   await captureScreen(page, 'own-look-menu');
 

@@ -3,6 +3,12 @@ import { getCaptionButton, getLookPhoto, getVoteButton } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { startTouch } from '../support/touch';
 
+const EXTREME_PHOTOS = [
+  { name: 'white', background: 'white', width: 450, height: 600 },
+  { name: 'black', background: 'black', width: 450, height: 600 },
+  { name: 'landscape', background: 'conic-gradient(teal, gold, teal)', width: 800, height: 450 },
+];
+
 test('feed and shopping', async ({ api, openApp }) => {
   const page = await openApp(await api.logInDemoUser('mia'));
   await getLookPhoto(page).waitFor();
@@ -67,6 +73,46 @@ test.describe('without demo data', () => {
     await page.context().setOffline(true);
     await page.getByText("You're offline").waitFor();
     await captureScreen(page, 'feed-offline-empty');
+  });
+
+  test('white, black and landscape photos', async ({ api, browser, openApp }, testInfo) => {
+    const creator = await api.createUser('lena');
+    const canvasPage = await browser.newPage();
+    const photoPaths: string[] = [];
+    for (const { name, background, ...size } of EXTREME_PHOTOS) {
+      const path = testInfo.outputPath(`${name}.png`);
+      await canvasPage.setViewportSize(size);
+      await canvasPage.setContent(`<html style="height: 100%; background: ${background}">`);
+      await canvasPage.screenshot({ path });
+      photoPaths.push(path);
+    }
+    const tags = [
+      { y: 0.3, priceText: '$320' },
+      { name: 'Loafers', y: 0.7, couponCode: 'TEN' },
+    ];
+    await api.createLook(creator, { photoPaths, tags });
+
+    const page = await openApp(await api.createUser('mia_fit'));
+    await getLookPhoto(page).waitFor();
+    for (const [photoIndex, { name }] of EXTREME_PHOTOS.entries()) {
+      if (photoIndex > 0) await page.getByRole('button', { name: 'Next photo' }).tap();
+      await captureScreen(page, `feed-${name}-photo`);
+    }
+  });
+
+  test('render error', async ({ api, openApp }) => {
+    const page = await openApp(await api.createUser('mia_fit'));
+    await page.getByText("You've seen everything new").waitFor();
+    const look = await api.createLook(await api.createUser('lena'));
+    // React throws when it renders an object as text, and logs the error that the app catches.
+    await page.route('**/feed?*', (route) =>
+      route.fulfill({ json: { items: [{ ...look, caption: {} }] } }),
+    );
+    await page.evaluate(() => (console.error = () => undefined));
+
+    await page.getByRole('button', { name: 'Refresh' }).tap();
+    await page.getByText('Something went wrong').waitFor();
+    await captureScreen(page, 'recovery');
   });
 
   test('longest text', async ({ api, server, openApp }) => {

@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { captureStates } from '../support/captureStates';
 import { expect, test } from '../support/fixtures';
 import { openConversation, openInbox, sendApiMessage, sendText } from '../support/messages';
 
@@ -37,6 +38,8 @@ test('messages', async ({ api, openApp }) => {
   await captureScreen(page, 'messages-conversation-failed');
   await page.context().setOffline(false);
   await backButton.tap();
+  await page.getByRole('button', { name: 'Unsent message' }).waitFor();
+  await captureScreen(page, 'messages-inbox-unsent');
 
   await page.getByRole('tab', { name: 'Feed' }).tap();
   await page.getByRole('button', { name: 'Share' }).tap();
@@ -65,9 +68,8 @@ test.describe('without demo data', () => {
     const page = await openApp(mia);
     const backButton = page.getByRole('button', { name: 'Back', exact: true });
 
-    await openInbox(page);
-    await expect(page.getByText('No messages yet')).toBeVisible();
-    await captureScreen(page, 'messages-inbox-empty');
+    const messagesTab = page.getByRole('tab', { name: 'Messages' });
+    await captureStates(messagesTab, 'messages-inbox', '**/conversations', 'No messages yet');
 
     await page.getByRole('button', { name: 'Comments and replies' }).tap();
     await expect(page.getByText('No comments yet')).toBeVisible();
