@@ -1,4 +1,7 @@
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
+
+// react-native-web lacks this method, with which a sheet moves the screen reader's focus.
+Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
 
 // BottomSheetTextInput calls currentlyFocusedInput on blur; react-native-web has only its old name.
 Object.assign(TextInput.State, {

@@ -23,13 +23,13 @@ export function useFormSubmission<Values extends FieldValues>(
     },
   });
 
-  function submit() {
+  function submitForm() {
     // The keyboard's return key stays active while the button is disabled.
     if (!submission.isPending) void form.handleSubmit((values) => submission.mutate(values))();
   }
 
   return {
-    submit,
+    submitForm,
     isPending: submission.isPending,
     isSuccess: submission.isSuccess,
     error: submission.error,

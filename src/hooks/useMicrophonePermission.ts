@@ -6,14 +6,14 @@ import { useResumeEffect } from './useResumeEffect';
 export function useMicrophonePermission() {
   const [isDenied, setIsDenied] = useState(false);
 
-  async function check(): Promise<boolean> {
+  async function checkPermission(): Promise<boolean> {
     const { granted } = await getRecordingPermissionsAsync();
     if (granted) setIsDenied(false);
     return granted;
   }
 
   /** Shows the system prompt, unless the user has refused it for good. */
-  async function request(): Promise<boolean> {
+  async function requestPermission(): Promise<boolean> {
     const { granted } = await requestRecordingPermissionsAsync();
     setIsDenied(!granted);
     return granted;
@@ -21,8 +21,8 @@ export function useMicrophonePermission() {
 
   // The user may be returning from Settings.
   useResumeEffect(() => {
-    if (isDenied) void check();
+    if (isDenied) void checkPermission();
   });
 
-  return { isDenied, check, request };
+  return { isDenied, checkPermission, requestPermission };
 }

@@ -12,8 +12,8 @@ export function useRecordGesture(recorder: VoiceRecorder) {
   const [isHeld, setIsHeld] = useState(false);
 
   function toggleRecording() {
-    if (recorder.phase === 'idle') void recorder.start();
-    else recorder.stop();
+    if (recorder.phase === 'idle') void recorder.startRecording();
+    else recorder.stopRecording();
   }
 
   // Activating on touch down keeps a surrounding sheet from taking the touch for its own drag.
@@ -29,7 +29,7 @@ export function useRecordGesture(recorder: VoiceRecorder) {
     })
     .onEnd(({ duration }) => {
       setIsHeld(false);
-      if (duration >= MIN_HOLD_DURATION_MS) recorder.stop();
+      if (duration >= MIN_HOLD_DURATION_MS) recorder.stopRecording();
     });
 
   return { gesture, isHeld, toggleRecording };

@@ -27,20 +27,20 @@ export const AudioRecorderContext = createContext<AudioRecorder | null>(null);
 /** `onRecorded` is also called when an interruption or an unmount ended the recording. */
 export function useVoiceRecorder(onRecorded: (clip: RecordedClip) => void) {
   const recorder = use(AudioRecorderContext);
-  const permission = useMicrophonePermission();
+  const { isDenied, checkPermission, requestPermission } = useMicrophonePermission();
   const [phase, setPhase] = useState<RecorderPhase>('idle');
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [outcome, setOutcome] = useState<RecorderOutcome | null>(null);
   const stopControllerRef = useRef<AbortController>(null);
 
-  const stop = useCallback(() => stopControllerRef.current?.abort(), []);
-  useFocusEffect(useCallback(() => stop, [stop]));
+  const stopRecording = useCallback(() => stopControllerRef.current?.abort(), []);
+  useFocusEffect(useCallback(() => stopRecording, [stopRecording]));
 
   async function recordClip(stopSignal: AbortSignal): Promise<RecorderOutcome | null> {
     if (!recorder) throw new Error('useVoiceRecorder was called outside AudioRecorderProvider');
-    if (!(await permission.check())) {
+    if (!(await checkPermission())) {
       // The prompt takes the finger off the button, so this press never records.
-      return (await permission.request()) ? 'permissionGranted' : null;
+      return (await requestPermission()) ? 'permissionGranted' : null;
     }
 
     // iOS suppresses haptics once the microphone is on.
@@ -62,13 +62,16 @@ export function useVoiceRecorder(onRecorded: (clip: RecordedClip) => void) {
     return null;
   }
 
-  async function start() {
+  async function startRecording() {
     if (stopControllerRef.current) return;
     stopControllerRef.current = new AbortController();
     setOutcome(null);
     stopPlayback();
     // Playing a clip ends the recording, as does a sheet that closes or covers the composer.
-    const unsubscribers = [usePlaybackStore.subscribe(stop), useSheetStore.subscribe(stop)];
+    const unsubscribers = [
+      usePlaybackStore.subscribe(stopRecording),
+      useSheetStore.subscribe(stopRecording),
+    ];
 
     setOutcome(await recordClip(stopControllerRef.current.signal).catch(() => 'failed' as const));
     unsubscribers.forEach((unsubscribe) => unsubscribe());
@@ -80,9 +83,9 @@ export function useVoiceRecorder(onRecorded: (clip: RecordedClip) => void) {
     phase,
     progress,
     outcome,
-    isPermissionDenied: permission.isDenied,
-    start,
-    stop,
+    isPermissionDenied: isDenied,
+    startRecording,
+    stopRecording,
     clearOutcome: () => setOutcome(null),
   };
 }

@@ -1,19 +1,17 @@
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 
+import { BottomOfflinePill } from '../components/common/BottomOfflinePill';
 import { EmptyState } from '../components/common/EmptyState';
-import { OfflinePill } from '../components/common/OfflinePill';
 import { PagedList } from '../components/common/PagedList';
 import { RowsSkeleton } from '../components/common/RowsSkeleton';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { UserRow } from '../components/people/UserRow';
 import { UnblockButton } from '../components/safety/UnblockButton';
-import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useBlockedUsers } from '../queries/blocks';
 
 export function BlockedUsersScreen() {
   const query = useBlockedUsers();
-  const bottom = useBottomPadding();
 
   return (
     <Screen>
@@ -33,7 +31,7 @@ export function BlockedUsersScreen() {
           />
         }
       />
-      {query.data && <OfflinePill style={{ bottom }} />}
+      {query.data && <BottomOfflinePill />}
     </Screen>
   );
 }

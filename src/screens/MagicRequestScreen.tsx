@@ -33,7 +33,7 @@ export function MagicRequestScreen({ navigation, route }: ScreenProps<'MagicRequ
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: route.params.email },
   });
-  const { submit, isPending, errorMessage } = useFormSubmission(form, async ({ email }) => {
+  const { submitForm, isPending, errorMessage } = useFormSubmission(form, async ({ email }) => {
     await requestMagicEmail({ email, purpose });
     if (navigation.isFocused()) navigation.navigate('MagicCode', { email, purpose });
   });
@@ -54,12 +54,12 @@ export function MagicRequestScreen({ navigation, route }: ScreenProps<'MagicRequ
               control={form.control}
               name="email"
               returnKeyType="send"
-              onSubmitEditing={submit}
+              onSubmitEditing={submitForm}
             />
           </>
         )}
         {!!errorMessage && <ErrorText message={errorMessage} />}
-        <Button label="Send the e-mail" isLoading={isPending} onPress={submit} />
+        <Button label="Send the e-mail" isLoading={isPending} onPress={submitForm} />
       </FormScrollView>
     </Screen>
   );

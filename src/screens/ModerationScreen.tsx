@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BottomOfflinePill } from '../components/common/BottomOfflinePill';
 import { ChipTabs } from '../components/common/ChipTabs';
-import { OfflinePill } from '../components/common/OfflinePill';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ReportGroupList } from '../components/moderation/ReportGroupList';
-import { useBottomPadding } from '../hooks/useBottomPadding';
 import { useOpenReportCount, useReportGroups } from '../queries/moderation';
 import { spacing } from '../styles/spacing';
 import type { ReportGroupState } from '../types/api.generated';
@@ -16,7 +15,6 @@ export function ModerationScreen() {
   const [state, setState] = useState<ReportGroupState>('open');
   const query = useReportGroups(state);
   const openCount = useOpenReportCount();
-  const bottom = useBottomPadding();
   const tabs = [
     { value: 'open', label: openCount > 0 ? `Open ${formatBadgeCount(openCount)}` : 'Open' },
     { value: 'resolved', label: 'Resolved' },
@@ -29,7 +27,7 @@ export function ModerationScreen() {
         <ChipTabs options={tabs} value={state} onChange={setState} />
       </View>
       <ReportGroupList key={state} state={state} query={query} />
-      {query.data && <OfflinePill style={{ bottom }} />}
+      {query.data && <BottomOfflinePill />}
     </Screen>
   );
 }

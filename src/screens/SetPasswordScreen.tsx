@@ -26,7 +26,7 @@ export function SetPasswordScreen({ navigation, route }: ScreenProps<'SetPasswor
     resolver: zodResolver(newPasswordFormSchema),
     defaultValues: { password: '' },
   });
-  const { submit, isPending, error, errorMessage } = useFormSubmission(form, savePassword);
+  const { submitForm, isPending, error, errorMessage } = useFormSubmission(form, savePassword);
 
   async function savePassword({ password }: { password: string }) {
     await updateSessionUser(await setPassword(password));
@@ -55,7 +55,7 @@ export function SetPasswordScreen({ navigation, route }: ScreenProps<'SetPasswor
           name="password"
           label="New password"
           autoComplete="new-password"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
         {!!errorMessage && <ErrorText message={errorMessage} />}
         {hasErrorCode(error, 'verification_required') ? (
@@ -64,7 +64,7 @@ export function SetPasswordScreen({ navigation, route }: ScreenProps<'SetPasswor
             onPress={() => navigation.replace('MagicRequest', { email, purpose: 'set_password' })}
           />
         ) : (
-          <Button label="Save password" isLoading={isPending} onPress={submit} />
+          <Button label="Save password" isLoading={isPending} onPress={submitForm} />
         )}
         <Button label="Not now" variant="plain" size="compact" onPress={navigation.goBack} />
       </FormScrollView>

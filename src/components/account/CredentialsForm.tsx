@@ -38,7 +38,7 @@ export function CredentialsForm({ mode, onForgotPassword }: Props) {
     resolver: zodResolver(schema),
     defaultValues: { email: '', password: '' },
   });
-  const { submit, isPending, errorMessage } = useFormSubmission(
+  const { submitForm, isPending, errorMessage } = useFormSubmission(
     form,
     async (credentials) => startSession(await requestSession(credentials)),
     { credentials_invalid: 'password', email_taken: 'email' },
@@ -74,10 +74,10 @@ export function CredentialsForm({ mode, onForgotPassword }: Props) {
             />
           )
         }
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {!!errorMessage && <ErrorText message={errorMessage} />}
-      <Button label={submitLabel} isLoading={isPending} onPress={submit} />
+      <Button label={submitLabel} isLoading={isPending} onPress={submitForm} />
       <MagicLinkOption validateEmail={validateEmail} />
     </>
   );

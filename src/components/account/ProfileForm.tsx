@@ -50,7 +50,11 @@ export function ProfileForm({ form, submission, submitLabel }: Props) {
       </FormScrollView>
       <StickyFooter>
         {!!submission.errorMessage && <ErrorText message={submission.errorMessage} />}
-        <Button label={submitLabel} isLoading={submission.isPending} onPress={submission.submit} />
+        <Button
+          label={submitLabel}
+          isLoading={submission.isPending}
+          onPress={submission.submitForm}
+        />
       </StickyFooter>
     </>
   );

@@ -31,7 +31,7 @@ export function CollectionNameSheet({ collection, onSaved, onClose }: Props) {
     onClose();
   }
 
-  const { submit, isPending, errorMessage } = useFormSubmission(form, saveName, {
+  const { submitForm, isPending, errorMessage } = useFormSubmission(form, saveName, {
     collection_name_taken: 'name',
     invalid_input: 'name',
   });
@@ -47,10 +47,10 @@ export function CollectionNameSheet({ collection, onSaved, onClose }: Props) {
         maxCharacterCount={MAX_COLLECTION_NAME_LENGTH}
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {!!errorMessage && <ErrorText message={errorMessage} />}
-      <Button label={collection ? 'Rename' : 'Create'} isLoading={isPending} onPress={submit} />
+      <Button label={collection ? 'Rename' : 'Create'} isLoading={isPending} onPress={submitForm} />
     </Sheet>
   );
 }

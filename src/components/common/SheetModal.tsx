@@ -9,7 +9,7 @@ import {
   useId,
   useRef,
 } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { registerSheet, useSheetStore } from '../../stores/sheetStore';
@@ -36,6 +36,7 @@ export function SheetModal(props: Props) {
 
 function PresentedSheet({ accessibilityLabel, onClose, children, ...sizing }: Props) {
   const modalRef = useRef<BottomSheetModal>(null);
+  const contentRef = useRef<View>(null);
   const sheetId = useId();
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
@@ -64,6 +65,12 @@ function PresentedSheet({ accessibilityLabel, onClose, children, ...sizing }: Pr
     };
   }, [sheetId]);
 
+  function handleSnapIndexChange(snapIndex: number) {
+    if (snapIndex === 0 && contentRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(contentRef.current, 'focus');
+    }
+  }
+
   function handleDismiss() {
     // An unmounted sheet animates out and then reports a dismissal, when another may be open.
     if (modalRef.current) onClose();
@@ -84,6 +91,7 @@ function PresentedSheet({ accessibilityLabel, onClose, children, ...sizing }: Pr
       backgroundComponent={null}
       handleComponent={SheetHandle}
       style={styles.sheet}
+      onChange={handleSnapIndexChange}
       onDismiss={handleDismiss}
       {...sizing}
     >
@@ -91,6 +99,7 @@ function PresentedSheet({ accessibilityLabel, onClose, children, ...sizing }: Pr
       <NavigationContext value={navigation}>
         <IsInsideSheetContext value>
           <View
+            ref={contentRef}
             // A flattened view has no native view to receive the escape gesture.
             collapsable={false}
             // React Native does not map aria-modal to this prop.

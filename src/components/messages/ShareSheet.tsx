@@ -1,14 +1,12 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { StyleSheet } from 'react-native';
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useLookSharing } from '../../hooks/useLookSharing';
 import { useRecentRecipients } from '../../queries/conversations';
-import { spacing } from '../../styles/spacing';
 import type { UserSummary } from '../../types/api.generated';
-import { AppText } from '../common/AppText';
 import { ListSheet } from '../common/ListSheet';
 import { RowsSkeleton } from '../common/RowsSkeleton';
+import { PeopleHeading } from '../people/PeopleHeading';
 import { PeopleSearch } from '../people/PeopleSearch';
 import { ShareRecipientRow } from './ShareRecipientRow';
 
@@ -42,14 +40,7 @@ export function ShareSheet({ lookId, onClose }: Props) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
       >
-        <AppText
-          role="heading"
-          variant="captionStrong"
-          color="textSecondary"
-          style={styles.heading}
-        >
-          Recent
-        </AppText>
+        <PeopleHeading title="Recent" />
         {recentUsers.map(renderUser)}
       </BottomSheetScrollView>
     );
@@ -61,7 +52,3 @@ export function ShareSheet({ lookId, onClose }: Props) {
     </ListSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-});

@@ -9,6 +9,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { MenuGroup } from '../common/MenuGroup';
 import { ProfileLink } from '../common/ProfileLink';
+import { SectionTitle } from '../common/SectionTitle';
 import { Sheet } from '../common/Sheet';
 import { Evidence } from './Evidence';
 import { ReportRow } from './ReportRow';
@@ -17,14 +18,6 @@ type Props = {
   group: ReportGroup;
   onClose: () => void;
 };
-
-function renderSectionTitle(title: string) {
-  return (
-    <AppText role="heading" variant="captionStrong" color="textSecondary">
-      {title}
-    </AppText>
-  );
-}
 
 export function ReportDetailSheet({ group, onClose }: Props) {
   const { reports, reportCount } = group;
@@ -40,13 +33,13 @@ export function ReportDetailSheet({ group, onClose }: Props) {
       <Evidence preview={group.preview} />
       {group.earlierPreviews.map((preview, versionIndex) => (
         <Fragment key={versionIndex}>
-          {renderSectionTitle('Earlier version')}
+          <SectionTitle>Earlier version</SectionTitle>
           <Evidence preview={preview} />
         </Fragment>
       ))}
-      {renderSectionTitle(
-        reportCount > reports.length ? `Newest ${reports.length} reports` : 'Reports',
-      )}
+      <SectionTitle>
+        {reportCount > reports.length ? `Newest ${reports.length} reports` : 'Reports'}
+      </SectionTitle>
       <MenuGroup>
         {reports.map((report) => (
           <ReportRow key={report.id} report={report} />

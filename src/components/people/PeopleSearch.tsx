@@ -1,15 +1,13 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useUserSearch } from '../../queries/profiles';
-import { spacing } from '../../styles/spacing';
 import type { ListedUser } from '../../types/api.generated';
-import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
 import { PagedList } from '../common/PagedList';
 import { RowsSkeleton } from '../common/RowsSkeleton';
+import { PeopleHeading } from './PeopleHeading';
 import { SearchField } from './SearchField';
 
 const NO_SUGGESTIONS = { title: 'Who are you looking for?', message: 'Type a name or a handle.' };
@@ -32,12 +30,6 @@ export function PeopleSearch({ renderUser, autoFocus, idleContent }: Props) {
   const search = useUserSearch(query);
   const isIdle = query === '';
 
-  const suggestionsHeading = (
-    <AppText role="heading" variant="captionStrong" color="textSecondary" style={styles.heading}>
-      Top creators
-    </AppText>
-  );
-
   return (
     <>
       <SearchField value={text} onChangeText={setText} autoFocus={autoFocus} />
@@ -49,7 +41,9 @@ export function PeopleSearch({ renderUser, autoFocus, idleContent }: Props) {
           keyExtractor={(user) => user.id}
           renderItem={({ item }) => renderUser(item)}
           keyboardDismissMode="on-drag"
-          ListHeaderComponent={isIdle && search.data?.length ? suggestionsHeading : null}
+          ListHeaderComponent={
+            isIdle && search.data?.length ? <PeopleHeading title="Top creators" /> : null
+          }
           skeleton={<RowsSkeleton />}
           emptyState={
             <EmptyState icon={MagnifyingGlassIcon} {...(isIdle ? NO_SUGGESTIONS : NO_MATCHES)} />
@@ -59,7 +53,3 @@ export function PeopleSearch({ renderUser, autoFocus, idleContent }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-});

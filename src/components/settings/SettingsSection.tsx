@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../styles/spacing';
-import { AppText } from '../common/AppText';
 import { MenuGroup } from '../common/MenuGroup';
+import { SectionTitle } from '../common/SectionTitle';
 
 type Props = {
   title: string;
@@ -13,9 +13,7 @@ type Props = {
 export function SettingsSection({ title, children }: Props) {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="captionStrong" color="textSecondary">
-        {title}
-      </AppText>
+      <SectionTitle>{title}</SectionTitle>
       <MenuGroup>{children}</MenuGroup>
     </View>
   );
