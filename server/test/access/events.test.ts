@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createTestComment, sendComment } from '../support/comments.js';
 import { postMessage, sendTestMessage } from '../support/messages.js';
-import { sentPushes } from '../support/server.js';
+import { listPushPayloads, sentPushes } from '../support/server.js';
 import {
   ACCOUNT_RESTRICTIONS,
   createSocialGraph,
@@ -49,8 +49,8 @@ async function recordDeliveries(restrict) {
   for (const name of RECORDED_EVENTS) socket.on(name, (payload) => record(name, payload));
   sentPushes.length = 0;
   await triggerEvents(graph, deletedComment);
-  for (const { userId, payload } of sentPushes) {
-    if (userId === viewer.id) record(`push:${payload.target.kind}`, payload);
+  for (const payload of listPushPayloads(viewer)) {
+    record(`push:${payload.target.kind}`, payload);
   }
 
   const listNames = (ids) =>

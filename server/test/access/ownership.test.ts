@@ -2,11 +2,10 @@ import { expect, it } from 'vitest';
 import { createTestCollection, saveLook } from '../support/collections.js';
 import { createTestComment, sendComment } from '../support/comments.js';
 import { buildLookRequest, createTestLook } from '../support/looks.js';
-import { uploadTestImage } from '../support/media.js';
+import { buildVoiceFields, uploadTestImage } from '../support/media.js';
 import { createTestConversation, postMessage, sendTestMessage } from '../support/messages.js';
-import { buildVoiceFields } from '../support/safety.js';
 import { db } from '../support/server.js';
-import { createTestUsers } from '../support/users.js';
+import { createTestUsers, putProfile } from '../support/users.js';
 
 const [owner, user] = await createTestUsers(2);
 const look = await createTestLook(owner);
@@ -31,8 +30,6 @@ const conversationUrl = `/conversations/${conversationId}`;
 const publishLook = (fields) => user.api.post('/looks').send({ ...userLookRequest, ...fields });
 const editUserLook = (editedPhoto) =>
   user.api.patch(`/looks/${userLook.id}`).send({ photos: [editedPhoto] });
-const setAvatar = (avatarMediaId) =>
-  user.api.put('/me/profile').send({ handle: user.handle, displayName: 'User', avatarMediaId });
 
 async function getOwnerData() {
   const urls = [lookUrl, `${lookUrl}/comments`, '/collections', `${conversationUrl}/messages`];
@@ -51,7 +48,7 @@ it.each([
   ['publish an upload', 409, () => publishLook({ photos: [{ mediaId: photoUpload.id }] })],
   ['republish a photo', 409, () => publishLook({ photos: [{ mediaId: photo.id }] })],
   ['retag a photo', 400, () => editUserLook({ id: photo.id, tags: [] })],
-  ['use an avatar', 409, () => setAvatar(avatarUpload.id)],
+  ['use an avatar', 409, () => putProfile(user, { avatarMediaId: avatarUpload.id })],
   ['delete a comment', 403, () => user.api.delete(`/comments/${comment.id}`)],
   ['reuse the id of a comment', 409, () => sendComment(user, look.id, { id: comment.id })],
   ['move a quote', 404, () => sendComment(user, userLook.id, { replyToCommentId: comment.id })],

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { expectError } from '../support/assertions.js';
 import { operations } from '../support/operations.js';
 import { api } from '../support/server.js';
-import { createTestUser } from '../support/users.js';
+import { createTestUser, putProfile } from '../support/users.js';
 
 const PUBLIC_ROUTES = [
   'GET /health',
@@ -50,9 +50,7 @@ it.each(operations.filter(({ path }) => path.startsWith('/moderation/')))(
 );
 
 it('ignores a role in a profile update', async () => {
-  const profile = { handle: regularUser.handle, displayName: 'Mallory', role: 'moderator' };
-
-  const response = await regularUser.api.put('/me/profile').send(profile).expect(200);
+  const response = await putProfile(regularUser, { role: 'moderator' }).expect(200);
 
   expect(response.body.role).toBe('user');
 });

@@ -1,14 +1,11 @@
 import { expect, it } from 'vitest';
 import { createSession } from '../../src/auth/sessions.js';
 import { expectError } from '../support/assertions.js';
+import { signUp } from '../support/auth.js';
 import { createTestConversation, listConversations, sendTestMessage } from '../support/messages.js';
-import { api, db } from '../support/server.js';
+import { db } from '../support/server.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { createApiClient, createTestUser, createTestUsers } from '../support/users.js';
-
-function signUp({ email }) {
-  return api.post('/auth/signup').send({ email, password: 'a new password' });
-}
 
 it('ends every session and closes its sockets', async () => {
   const user = await createTestUser();
@@ -27,7 +24,7 @@ it('frees the e-mail address and the handle', async () => {
 
   await user.api.delete('/me').expect(204);
 
-  expect((await signUp(user)).body.user).toMatchObject({ email: user.email, handle: null });
+  expect((await signUp(user.email)).body.user).toMatchObject({ email: user.email, handle: null });
   expect((await otherUser.api.get(`/handles/${user.handle}`)).body).toEqual({ isAvailable: true });
 });
 
@@ -36,7 +33,7 @@ it('keeps the e-mail address of a suspended account reserved', async () => {
 
   await user.api.delete('/me').expect(204);
 
-  expectError(await signUp(user), 409, 'email_taken');
+  expectError(await signUp(user.email), 409, 'email_taken');
 });
 
 it('shows the account as "deleted user" in a conversation', async () => {

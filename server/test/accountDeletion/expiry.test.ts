@@ -1,14 +1,12 @@
 import { subDays } from 'date-fns/subDays';
 import { expect, it } from 'vitest';
 import { purgeExpiredData } from '../../src/jobs/purgeExpiredData.js';
+import { createTestLook } from '../support/looks.js';
+import { requestMagicEmail } from '../support/magicLinks.js';
 import { uploadTestImage } from '../support/media.js';
-import {
-  createReported,
-  createTestModerator,
-  findReportGroup,
-  postAction,
-} from '../support/safety.js';
+import { createReported, findReportGroup, postAction } from '../support/safety.js';
 import { api, context, db } from '../support/server.js';
+import { createTestModerator } from '../support/users.js';
 
 const moderator = await createTestModerator();
 
@@ -17,7 +15,8 @@ async function backdateRows(table, filter, column, ageDays) {
     .updateTable(table)
     .set(column, subDays(new Date(), ageDays))
     .where((eb) => eb.and(filter))
-    .execute();
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 it.each([
@@ -46,20 +45,29 @@ it('keeps the evidence of an open report of any age', async () => {
 });
 
 it.each([
-  { ageDays: 6, isKept: true },
-  { ageDays: 8, isKept: false },
-])('keeps an unattached upload after $ageDays days: $isKept', async ({ ageDays, isKept }) => {
+  [6, 200],
+  [8, 404],
+])('gives an unattached upload of %i days status %i', async (ageDays, expectedStatus) => {
   const upload = await uploadTestImage(moderator);
   await backdateRows('media', { id: upload.id }, 'createdAt', ageDays);
 
   await purgeExpiredData(context);
 
-  expect((await api.get(upload.url)).ok).toBe(isKept);
+  await api.get(upload.url).expect(expectedStatus);
+});
+
+it('keeps the photo of a look after 8 days', async () => {
+  const [photo] = (await createTestLook()).photos;
+  await backdateRows('media', { id: photo.id }, 'createdAt', 8);
+
+  await purgeExpiredData(context);
+
+  await api.get(photo.url).expect(200);
 });
 
 it('deletes only the magic tokens that have expired', async () => {
-  await api.post('/auth/magic').send({ email: 'expired@example.com' }).expect(202);
-  await api.post('/auth/magic').send({ email: 'valid@example.com' }).expect(202);
+  await requestMagicEmail('expired@example.com');
+  await requestMagicEmail('valid@example.com');
   await backdateRows('magicTokens', { email: 'expired@example.com' }, 'expiresAt', 1);
 
   await purgeExpiredData(context);

@@ -4,19 +4,13 @@ import { beforeAll, expect, it } from 'vitest';
 import { purgeExpiredData } from '../../src/jobs/purgeExpiredData.js';
 import { createTestComment } from '../support/comments.js';
 import { castVote, createQueueHeaders, getLook } from '../support/looks.js';
-import { listMediaFiles, uploadTestImage } from '../support/media.js';
+import { requestMagicEmail } from '../support/magicLinks.js';
+import { buildVoiceFields, listMediaFiles, uploadTestImage } from '../support/media.js';
 import { listMessages, sendTestMessage } from '../support/messages.js';
-import {
-  blockUser,
-  buildTarget,
-  buildVoiceFields,
-  createTestModerator,
-  findReportGroup,
-  postReport,
-} from '../support/safety.js';
-import { api, context, db } from '../support/server.js';
+import { blockUser, buildTarget, findReportGroup, postReport } from '../support/safety.js';
+import { context, db } from '../support/server.js';
 import { createSocialGraph, listContentTargets } from '../support/socialGraph.js';
-import { createTestUser, getProfile } from '../support/users.js';
+import { createTestModerator, createTestUser, getProfile, putProfile } from '../support/users.js';
 
 const PERSONAL_TEXT = 'Personal text';
 
@@ -26,12 +20,9 @@ const { viewer, author, friend, look, viewerLook, friendLook } = graph;
 
 async function addAuthorActivity() {
   const avatar = await uploadTestImage(author, 'avatar');
-  const profile = { handle: author.handle, displayName: PERSONAL_TEXT, bio: PERSONAL_TEXT };
-  await author.api
-    .put('/me/profile')
-    .send({ ...profile, avatarMediaId: avatar.id })
-    .expect(200);
-  await api.post('/auth/magic').send({ email: author.email }).expect(202);
+  const profile = { displayName: PERSONAL_TEXT, bio: PERSONAL_TEXT, avatarMediaId: avatar.id };
+  await putProfile(author, profile).expect(200);
+  await requestMagicEmail(author.email);
   await uploadTestImage(author);
   await castVote(author, viewerLook.id, 'thing', createQueueHeaders(crypto.randomUUID(), 1));
   const [tag] = viewerLook.photos[0].tags;

@@ -1,13 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { hashSecret } from '../../src/auth/secrets.js';
 import { expectError, expectFieldError } from '../support/assertions.js';
+import { signUp } from '../support/auth.js';
 import { consumeRateLimit } from '../support/rateLimits.js';
-import { api, db } from '../support/server.js';
+import { db } from '../support/server.js';
 import { createApiClient } from '../support/users.js';
-
-function signUp(email: string, password = 'correct horse') {
-  return api.post('/auth/signup').send({ email, password });
-}
 
 describe('POST /auth/signup', () => {
   it('starts a session for a user without a profile', async () => {

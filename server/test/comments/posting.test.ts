@@ -9,7 +9,7 @@ import {
   sendComment,
 } from '../support/comments.js';
 import { createTestLook, getLook, hideLook } from '../support/looks.js';
-import { uploadTestVoiceClip } from '../support/media.js';
+import { buildVoiceFields } from '../support/media.js';
 import { consumeRateLimit } from '../support/rateLimits.js';
 import { api } from '../support/server.js';
 import { insertBlock } from '../support/users.js';
@@ -53,17 +53,15 @@ describe('POST /looks/:id/comments', () => {
 
   it("refuses another user's clip", async () => {
     const { author, reader, lookId } = await createCommentThread();
-    const clip = await uploadTestVoiceClip(reader);
 
-    const response = await sendComment(author, lookId, { kind: 'voice', mediaId: clip.id });
+    const response = await sendComment(author, lookId, await buildVoiceFields(reader));
 
     expectError(response, 409, 'media_expired');
   });
 
   it('posts once when the same request arrives concurrently', async () => {
     const { author, lookId } = await createCommentThread();
-    const clip = await uploadTestVoiceClip(author);
-    const request = { id: randomUUID(), kind: 'voice', mediaId: clip.id };
+    const request = { id: randomUUID(), ...(await buildVoiceFields(author)) };
 
     await Promise.all(Array.from({ length: 5 }, () => createTestComment(author, lookId, request)));
 

@@ -4,7 +4,7 @@ import {
   createTestComment,
   createTestVoiceComment,
 } from '../support/comments.js';
-import { sentPushes } from '../support/server.js';
+import { listPushPayloads } from '../support/server.js';
 import { insertBlock } from '../support/users.js';
 
 async function getReceivedComments(user) {
@@ -13,7 +13,7 @@ async function getReceivedComments(user) {
 }
 
 function getNotificationBodies(user) {
-  return sentPushes.filter(({ userId }) => userId === user.id).map(({ payload }) => payload.body);
+  return listPushPayloads(user).map(({ body }) => body);
 }
 
 describe('GET /me/received-comments', () => {

@@ -1,56 +1,43 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { z } from 'zod';
-import { createOpenApiDocument } from '../../src/http/openApi.js';
 import { socketEvents } from '../../src/realtime/server.js';
-import { routes } from '../../src/routes.js';
+import { createTestCollection } from '../support/collections.js';
+import { createTestComment } from '../support/comments.js';
 import { createTestLook } from '../support/looks.js';
 import { uploadTestImage, uploadTestVoiceClip } from '../support/media.js';
+import { createTestConversation } from '../support/messages.js';
+import { openApiDocument, operations } from '../support/operations.js';
 import { db } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
-import { createTestUser } from '../support/users.js';
+import { createTestModerator } from '../support/users.js';
 import { createArbitraryBuilder } from './inputArbitraries.js';
 
 const SAMPLING = { seed: 7, numRuns: 60 };
 
-const document = createOpenApiDocument(routes);
-const operations = Object.entries(document.paths).flatMap(([path, pathItem]) =>
-  Object.entries(pathItem).map(([method, operation]) => ({ path, method, ...operation })),
-);
-
 let user, buildArbitrary;
 
 beforeEach(async () => {
-  user = await createTestUser({ role: 'moderator' });
-  const otherLook = await createTestLook();
+  user = await createTestModerator();
+  const { recipient: otherUser, conversationId } = await createTestConversation({ sender: user });
+  const otherLook = await createTestLook(otherUser);
   const records = [
     user,
     otherLook,
-    otherLook.creator,
+    otherUser,
     otherLook.photos[0].tags[0],
     await createTestLook(user),
     await uploadTestImage(user),
     await uploadTestVoiceClip(user),
-    await createRecord('/collections', { name: 'Summer' }),
-    await createRecord('/conversations', { userId: otherLook.creator.id }),
-    await createRecord(`/looks/${otherLook.id}/comments`, {
-      id: randomUUID(),
-      kind: 'text',
-      body: 'Nice',
-    }),
+    await createTestCollection(user),
+    { id: conversationId },
+    await createTestComment(user, otherLook.id),
   ];
   buildArbitrary = createArbitraryBuilder(
-    document.components.schemas,
+    openApiDocument.components.schemas,
     records.map(({ id }) => id),
   );
 });
-
-async function createRecord(path: string, body: object) {
-  const response = await user.api.post(path).send(body);
-  expect(response.body).toHaveProperty('id');
-  return response.body;
-}
 
 function convertToText(value: unknown) {
   return (typeof value === 'string' ? value : String(JSON.stringify(value))).toWellFormed();

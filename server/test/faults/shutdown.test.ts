@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { waitForBlockedQuery } from '../support/locks.js';
 import { createTestLook } from '../support/looks.js';
 import { db } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
@@ -11,12 +12,6 @@ async function lockLooksTable() {
   const transaction = await db.startTransaction().execute();
   await sql`lock table looks in exclusive mode`.execute(transaction);
   return transaction;
-}
-
-async function waitForBlockedQuery() {
-  const blockedQueries = sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  await expect.poll(async () => (await blockedQueries.execute(db)).rows).not.toEqual([]);
 }
 
 describe('on SIGTERM', () => {

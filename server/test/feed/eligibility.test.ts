@@ -9,6 +9,7 @@ import {
   hideLook,
   insertLookRows,
 } from '../support/looks.js';
+import { buildTarget, postReport } from '../support/safety.js';
 import { db } from '../support/server.js';
 import {
   createTestUser,
@@ -37,11 +38,7 @@ describe.each(['for_you', 'following'])('GET /feed?mode=%s', (mode) => {
 
   it.each([
     ['the viewer voted on', () => castVote(viewer, look.id, 'nothing')],
-    [
-      'the viewer reported',
-      () =>
-        viewer.api.post('/reports').send({ targetType: 'look', targetId: look.id, reason: 'spam' }),
-    ],
+    ['the viewer reported', () => postReport(viewer, buildTarget('look', look))],
     ['that is hidden', () => hideLook(look.id)],
     ['that is deleted', () => creator.api.delete(`/looks/${look.id}`)],
     ['by a user whom the viewer blocked', () => insertBlock(viewer, creator)],

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { expectError } from '../support/assertions.js';
 import { createQueueHeaders } from '../support/looks.js';
-import { sentPushes } from '../support/server.js';
+import { listPushPayloads } from '../support/server.js';
 import {
   createTestUser,
   createTestUsers,
@@ -11,10 +11,6 @@ import {
   insertFollow,
   setUserStatus,
 } from '../support/users.js';
-
-function getPushesTo(user) {
-  return sentPushes.filter((push) => push.userId === user.id);
-}
 
 describe('following', () => {
   it('counts a repeated follow once on both profiles', async () => {
@@ -104,8 +100,8 @@ describe('following', () => {
     await viewer.api.put(`/users/${creator.id}/follow`).expect(204);
     await viewer.api.put(`/users/${creator.id}/follow`).expect(204);
 
-    expect(getPushesTo(creator)).toMatchObject([
-      { payload: { title: `@${viewer.handle}`, target: { kind: 'follower' } } },
+    expect(listPushPayloads(creator)).toMatchObject([
+      { title: `@${viewer.handle}`, target: { kind: 'follower' } },
     ]);
   });
 
@@ -115,7 +111,7 @@ describe('following', () => {
 
     await viewer.api.put(`/users/${creator.id}/follow`).expect(204);
 
-    expect(getPushesTo(creator)).toEqual([]);
+    expect(listPushPayloads(creator)).toEqual([]);
   });
 });
 

@@ -2,13 +2,9 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { describe, expect, it } from 'vitest';
 import { createSession } from '../../src/auth/sessions.js';
 import { expectError, expectFieldError } from '../support/assertions.js';
-import {
-  generateEmail,
-  signInByLink,
-  signUpWithPassword,
-  TEST_PASSWORD,
-} from '../support/magicLinks.js';
-import { api, db } from '../support/server.js';
+import { logIn, signUp, TEST_PASSWORD } from '../support/auth.js';
+import { generateEmail, signInByLink } from '../support/magicLinks.js';
+import { db } from '../support/server.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { createApiClient, createTestUser } from '../support/users.js';
 
@@ -18,13 +14,10 @@ function putPassword(token: string, password = NEW_PASSWORD) {
   return createApiClient(token).put('/me/password').send({ password });
 }
 
-function logIn(email: string, password: string) {
-  return api.post('/auth/login').send({ email, password });
-}
-
 describe('the first proof of an address', () => {
   it('clears a password that was set before it, and says so', async () => {
-    const { email } = await signUpWithPassword();
+    const email = generateEmail();
+    await signUp(email).expect(201);
 
     const session = await signInByLink(email);
 
@@ -90,9 +83,9 @@ describe('PUT /me/password', () => {
   });
 
   it('refuses a session that started from a password', async () => {
-    const { token } = await signUpWithPassword();
+    const { body: session } = await signUp(generateEmail()).expect(201);
 
-    expectError(await putPassword(token), 403, 'verification_required');
+    expectError(await putPassword(session.token), 403, 'verification_required');
   });
 
   it("refuses a session that submitted the proof of another user's address", async () => {

@@ -4,7 +4,7 @@ import { getMediaUrl } from '../../src/media/urls.js';
 import { expectError } from '../support/assertions.js';
 import { downloadFile, uploadTestImage, uploadTestVoiceClip } from '../support/media.js';
 import { api, context } from '../support/server.js';
-import { createTestUser } from '../support/users.js';
+import { createTestModerator, createTestUser } from '../support/users.js';
 
 describe('GET /media/:fileName', () => {
   it('serves a photo as immutable, without a session', async () => {
@@ -49,7 +49,7 @@ describe('GET /media/:fileName', () => {
 
   it('serves report evidence to moderators only, uncached', async () => {
     const owner = await createTestUser();
-    const moderator = await createTestUser({ role: 'moderator' });
+    const moderator = await createTestModerator();
     const photo = await uploadTestImage(owner);
 
     const evidenceUrl = getMediaUrl(

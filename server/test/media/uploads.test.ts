@@ -1,11 +1,7 @@
-import { subDays } from 'date-fns/subDays';
 import { beforeEach, describe, it } from 'vitest';
-import { deleteExpiredUploads } from '../../src/media/service.js';
 import { expectError, expectFieldError } from '../support/assertions.js';
-import { createTestLook } from '../support/looks.js';
 import { uploadFile, uploadTestImage } from '../support/media.js';
 import { consumeRateLimit } from '../support/rateLimits.js';
-import { api, context, db } from '../support/server.js';
 import { createTestUser } from '../support/users.js';
 
 const MEGABYTE = 1024 * 1024;
@@ -62,34 +58,5 @@ describe('POST /media', () => {
     await uploadTestImage(user);
 
     expectError(await uploadFile(user, 'photo', Buffer.from('content')), 429, 'rate_limited');
-  });
-});
-
-describe('deleteExpiredUploads', () => {
-  async function expireUploadsAtAge(ageDays: number) {
-    await db
-      .updateTable('media')
-      .set({ createdAt: subDays(new Date(), ageDays) })
-      .execute();
-    await deleteExpiredUploads(context);
-  }
-
-  it.each([
-    [6, 200],
-    [8, 404],
-  ])('leaves an unattached upload of %i days with status %i', async (ageDays, expectedStatus) => {
-    const upload = await uploadTestImage(user);
-
-    await expireUploadsAtAge(ageDays);
-
-    await api.get(upload.url).expect(expectedStatus);
-  });
-
-  it('keeps the photo of a look', async () => {
-    const look = await createTestLook(user);
-
-    await expireUploadsAtAge(8);
-
-    await api.get(look.photos[0].url).expect(200);
   });
 });

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { lockUsers } from '../../src/users/queries.js';
 import { expectError } from '../support/assertions.js';
-import { uploadTestVoiceClip } from '../support/media.js';
+import { waitForBlockedQuery } from '../support/locks.js';
+import { buildVoiceFields } from '../support/media.js';
 import {
   countUnreadConversations,
   createTestConversation,
@@ -13,7 +13,12 @@ import {
 } from '../support/messages.js';
 import { api, db } from '../support/server.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
-import { createTestUser, insertBlock, setUserStatus } from '../support/users.js';
+import {
+  createTestModerator,
+  createTestUser,
+  insertBlock,
+  setUserStatus,
+} from '../support/users.js';
 
 describe('a third user', () => {
   it.each([
@@ -23,7 +28,7 @@ describe('a third user', () => {
   ])('gets 404 from %s /conversations/:id%s', async (method, suffix) => {
     const { sender, conversationId } = await createTestConversation();
     await sendTestMessage(sender, conversationId);
-    const thirdUser = await createTestUser({ role: 'moderator' });
+    const thirdUser = await createTestModerator();
 
     const response = await thirdUser.api[method](`/conversations/${conversationId}${suffix}`);
 
@@ -46,8 +51,8 @@ describe('a third user', () => {
 
   it('cannot fetch its audio, with or without a session', async () => {
     const { sender, conversationId } = await createTestConversation();
-    const { id: mediaId } = await uploadTestVoiceClip(sender);
-    const { audioUrl } = await sendTestMessage(sender, conversationId, { kind: 'voice', mediaId });
+    const voiceFields = await buildVoiceFields(sender);
+    const { audioUrl } = await sendTestMessage(sender, conversationId, voiceFields);
     const thirdUser = await createTestUser();
 
     expectError(await thirdUser.api.get(audioUrl), 404, 'not_found');
@@ -103,9 +108,6 @@ describe.each(['sender', 'recipient'])('after a block by the %s', (blockerRole) 
 
 it('refuses a message that arrives while a block is being committed', async () => {
   const { sender, recipient, conversationId } = await createTestConversation();
-  const lockWaits = sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `;
   const transaction = await db.startTransaction().execute();
   await lockUsers(transaction, [sender.id, recipient.id]);
   await transaction
@@ -114,9 +116,7 @@ it('refuses a message that arrives while a block is being committed', async () =
     .execute();
 
   const response = Promise.resolve(postMessage(sender, conversationId));
-  await expect
-    .poll(async () => (await lockWaits.execute(db)).rows, { timeout: 10_000 })
-    .toHaveLength(1);
+  await waitForBlockedQuery();
   await transaction.commit().execute();
 
   expectError(await response, 403, 'user_blocked');

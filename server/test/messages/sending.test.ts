@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { expectError, expectFieldError } from '../support/assertions.js';
 import { createTestLook, hideLook } from '../support/looks.js';
-import { uploadTestVoiceClip } from '../support/media.js';
+import { buildVoiceFields, uploadTestVoiceClip } from '../support/media.js';
 import {
   createTestConversation,
   listConversations,
@@ -11,7 +11,7 @@ import {
   sendTestMessage,
 } from '../support/messages.js';
 import { consumeRateLimit } from '../support/rateLimits.js';
-import { sentPushes } from '../support/server.js';
+import { listPushPayloads } from '../support/server.js';
 
 describe('text messages', () => {
   it('stores trimmed text as typed', async () => {
@@ -73,13 +73,12 @@ describe('a repeated id', () => {
 
   it('stores and notifies once when the repeats are concurrent', async () => {
     const { sender, recipient, conversationId } = await createTestConversation();
-    const clip = await uploadTestVoiceClip(sender);
-    const request = { id: randomUUID(), kind: 'voice', mediaId: clip.id };
+    const request = { id: randomUUID(), ...(await buildVoiceFields(sender)) };
 
     await Promise.all([1, 2, 3].map(() => sendTestMessage(sender, conversationId, request)));
 
     expect(await listMessages(recipient, conversationId)).toHaveLength(1);
-    expect(sentPushes.filter((push) => push.userId === recipient.id)).toHaveLength(1);
+    expect(listPushPayloads(recipient)).toHaveLength(1);
   });
 
   it('answers another user with 409', async () => {
@@ -108,9 +107,8 @@ describe('voice messages', () => {
 
   it("refuses another user's upload and leaves the inbox unchanged", async () => {
     const { sender, recipient, conversationId } = await createTestConversation();
-    const clip = await uploadTestVoiceClip(recipient);
 
-    const response = await postMessage(sender, conversationId, { kind: 'voice', mediaId: clip.id });
+    const response = await postMessage(sender, conversationId, await buildVoiceFields(recipient));
 
     expectError(response, 409, 'media_expired');
     expect(await listConversations(recipient)).toEqual([]);

@@ -5,12 +5,12 @@ import {
   buildTarget,
   createReportable,
   createReported,
-  createTestModerator,
   findReportGroup,
   postAction,
   reportByNewUsers,
 } from '../support/safety.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
+import { createTestModerator } from '../support/users.js';
 
 const moderator = await createTestModerator();
 

@@ -8,12 +8,12 @@ import {
   buildTarget,
   createReportable,
   createReported,
-  createTestModerator,
   findReportGroup,
   postReport,
   reportByNewUsers,
 } from '../support/safety.js';
 import { api, context } from '../support/server.js';
+import { createTestModerator, putProfile } from '../support/users.js';
 
 const moderator = await createTestModerator();
 
@@ -110,12 +110,10 @@ it('previews a message that shares a look as that look', async () => {
 it('keeps a reported profile and its avatar after the profile is edited', async () => {
   const { author, reporter, target } = await createReportable('user');
   const avatar = await uploadTestImage(author, 'avatar');
-  const updateProfile = (displayName, avatarMediaId) =>
-    author.api.put('/me/profile').send({ handle: author.handle, displayName, avatarMediaId });
-  await updateProfile('Offensive', avatar.id).expect(200);
+  await putProfile(author, { displayName: 'Offensive', avatarMediaId: avatar.id }).expect(200);
   await postReport(reporter, target).expect(204);
 
-  await updateProfile('Harmless', null).expect(200);
+  await putProfile(author, { displayName: 'Harmless', avatarMediaId: null }).expect(200);
 
   const { preview } = await findReportGroup(moderator, target);
   expect(preview).toMatchObject({ kind: 'profile', displayName: 'Offensive' });

@@ -8,14 +8,13 @@ import {
   buildTarget,
   createReportable,
   createReported,
-  createTestModerator,
   findReportGroup,
   postAction,
   postReport,
   reportByNewUsers,
 } from '../support/safety.js';
 import { db } from '../support/server.js';
-import { createTestUser, createTestUsers } from '../support/users.js';
+import { createTestModerator, createTestUser, createTestUsers } from '../support/users.js';
 
 const moderator = await createTestModerator();
 

@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { sendNotification } from '../../src/notifications/service.js';
 import { expectFieldError } from '../support/assertions.js';
 import { createTestConversation, sendTestMessage } from '../support/messages.js';
-import { context, db, sentPushes, startServerInstance } from '../support/server.js';
+import { context, db, listPushPayloads, startServerInstance } from '../support/server.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { createApiClient, createTestUser, createTestUsers, insertBlock } from '../support/users.js';
 
@@ -12,10 +12,6 @@ const TARGETS = [
   { kind: 'comment', lookId: randomUUID(), commentId: randomUUID() },
   { kind: 'follower' },
 ] as const;
-
-function getPayloads(user) {
-  return sentPushes.filter((push) => push.userId === user.id).map((push) => push.payload);
-}
 
 async function sendEveryKind(actor, recipient) {
   for (const target of TARGETS) {
@@ -41,7 +37,7 @@ describe('notifications', () => {
       actor: { id: sender.id },
       target: { kind: 'message', conversationId },
     });
-    expect(getPayloads(sender)).toEqual([]);
+    expect(listPushPayloads(sender)).toEqual([]);
   });
 
   it('truncates a long body between characters', async () => {
@@ -49,7 +45,7 @@ describe('notifications', () => {
 
     await sendTestMessage(sender, conversationId, { body: '👍🏽'.repeat(121) });
 
-    expect(getPayloads(recipient)).toMatchObject([{ body: `${'👍🏽'.repeat(120)}…` }]);
+    expect(listPushPayloads(recipient)).toMatchObject([{ body: `${'👍🏽'.repeat(120)}…` }]);
   });
 
   it.each([
@@ -64,7 +60,7 @@ describe('notifications', () => {
     await sendEveryKind(actor, recipient);
 
     expect(response.body.notificationSettings).toEqual(settings);
-    expect(getPayloads(recipient).map(({ target }) => target.kind)).toEqual(expectedKinds);
+    expect(listPushPayloads(recipient).map(({ target }) => target.kind)).toEqual(expectedKinds);
   });
 
   it('sends nothing across a block, in either direction', async () => {
@@ -74,7 +70,7 @@ describe('notifications', () => {
     await sendEveryKind(blocker, blocked);
     await sendEveryKind(blocked, blocker);
 
-    expect([...getPayloads(blocker), ...getPayloads(blocked)]).toEqual([]);
+    expect([...listPushPayloads(blocker), ...listPushPayloads(blocked)]).toEqual([]);
   });
 
   it("sends nothing for a user's own action", async () => {
@@ -82,7 +78,7 @@ describe('notifications', () => {
 
     await sendEveryKind(user, user);
 
-    expect(getPayloads(user)).toEqual([]);
+    expect(listPushPayloads(user)).toEqual([]);
   });
 
   it('logs a PushService failure and still accepts the message', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createTestLook } from './looks.js';
-import { uploadTestVoiceClip } from './media.js';
+import { buildVoiceFields } from './media.js';
 import { createTestUsers, type TestUser } from './users.js';
 
 /** Creates a look, its creator and two other users. */
@@ -23,8 +23,7 @@ export async function createTestComment(author: TestUser, lookId: string, fields
 }
 
 export async function createTestVoiceComment(author: TestUser, lookId: string, fields = {}) {
-  const clip = await uploadTestVoiceClip(author, 3);
-  return createTestComment(author, lookId, { kind: 'voice', mediaId: clip.id, ...fields });
+  return createTestComment(author, lookId, { ...(await buildVoiceFields(author)), ...fields });
 }
 
 export async function getCommentPage(viewer: TestUser, lookId: string, query = {}) {

@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { api, db, sentEmails } from './server.js';
 
-export const TEST_PASSWORD = 'first password';
-
 export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
@@ -27,15 +25,6 @@ export async function signInByLink(email: string, client = api) {
   const { token } = await requestMagicEmail(email);
   const response = await verifyProof({ token }, client).expect(200);
   return response.body;
-}
-
-export async function signUpWithPassword() {
-  const email = generateEmail();
-  const response = await api
-    .post('/auth/signup')
-    .send({ email, password: TEST_PASSWORD })
-    .expect(201);
-  return { email, token: response.body.token };
 }
 
 export async function expireMagicTokens(email: string) {

@@ -18,6 +18,12 @@ export async function uploadTestVoiceClip(user: TestUser, durationSec = 3) {
   return response.body;
 }
 
+/** Uploads a clip and returns the fields of a voice comment or message. */
+export async function buildVoiceFields(author: TestUser) {
+  const clip = await uploadTestVoiceClip(author);
+  return { kind: 'voice', mediaId: clip.id };
+}
+
 export function listMediaFiles() {
   return readdir(context.mediaStorage.directory);
 }

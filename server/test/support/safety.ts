@@ -1,14 +1,10 @@
 import { createTestComment } from './comments.js';
 import { createTestLook } from './looks.js';
-import { uploadTestVoiceClip } from './media.js';
+import { buildVoiceFields } from './media.js';
 import { createTestConversation, sendTestMessage } from './messages.js';
-import { createTestUser, createTestUsers, type TestUser } from './users.js';
+import { createTestModerator, createTestUsers, type TestUser } from './users.js';
 
-export type Target = { targetType: string; targetId: string };
-
-export function createTestModerator() {
-  return createTestUser({ role: 'moderator' });
-}
+type Target = { targetType: string; targetId: string };
 
 export async function blockUser(blocker: TestUser, blocked: TestUser) {
   await blocker.api.put(`/users/${blocked.id}/block`).expect(204);
@@ -45,12 +41,6 @@ export async function findReportGroup(moderator: TestUser, target: Target, state
 
 export function buildTarget(targetType: string, { id }: { id: string }): Target {
   return { targetType, targetId: id };
-}
-
-/** Uploads a clip and returns the fields of a voice comment or message. */
-export async function buildVoiceFields(author: TestUser) {
-  const clip = await uploadTestVoiceClip(author);
-  return { kind: 'voice', mediaId: clip.id };
 }
 
 const contentFactories = {

@@ -15,6 +15,10 @@ import { createServer } from '../../src/server.js';
 export const sentEmails: MailMessage[] = [];
 export const sentPushes: SentPush[] = [];
 
+export function listPushPayloads(recipient: { id: string }) {
+  return sentPushes.filter(({ userId }) => userId === recipient.id).map(({ payload }) => payload);
+}
+
 export const testEnvironment = {
   DATABASE_URL: generateDatabaseUrl('test'),
   MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'swingtag-media-')),

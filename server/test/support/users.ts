@@ -28,6 +28,15 @@ export function createTestUsers(userCount: number) {
   return Promise.all(Array.from({ length: userCount }, () => createTestUser()));
 }
 
+export function createTestModerator() {
+  return createTestUser({ role: 'moderator' });
+}
+
+/** Returns the pending request, so that a test can expect a refusal. */
+export function putProfile(user: TestUser, fields = {}) {
+  return user.api.put('/me/profile').send({ handle: user.handle, displayName: 'Mia', ...fields });
+}
+
 export async function getProfile(viewer: TestUser, userId: string) {
   const response = await viewer.api.get(`/users/${userId}`).expect(200);
   return response.body;

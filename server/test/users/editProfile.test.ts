@@ -2,16 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { expectError, expectFieldError } from '../support/assertions.js';
 import { uploadTestImage } from '../support/media.js';
 import { api } from '../support/server.js';
-import { createTestUser, createTestUsers, getProfile } from '../support/users.js';
-
-function updateProfile(user, fields = {}) {
-  return user.api.put('/me/profile').send({ handle: user.handle, displayName: 'Mia', ...fields });
-}
+import { createTestUser, createTestUsers, getProfile, putProfile } from '../support/users.js';
 
 async function createUserWithAvatar() {
   const user = await createTestUser({ handle: null, displayName: null });
   const avatar = await uploadTestImage(user, 'avatar');
-  await updateProfile(user, { avatarMediaId: avatar.id }).expect(200);
+  await putProfile(user, { avatarMediaId: avatar.id }).expect(200);
   return { user, avatar };
 }
 
@@ -19,7 +15,7 @@ describe('PUT /me/profile', () => {
   it('normalises the handle and trims the texts', async () => {
     const user = await createTestUser({ handle: null, displayName: null });
 
-    const response = await updateProfile(user, {
+    const response = await putProfile(user, {
       handle: '@Mia_Fit ',
       displayName: ' <Mia> & Co ',
       bio: ' \n ',
@@ -41,14 +37,14 @@ describe('PUT /me/profile', () => {
     ['displayName', 'a'.repeat(41)],
     ['bio', 'a'.repeat(161)],
   ])('refuses the %s "%s"', async (field, value) => {
-    expectFieldError(await updateProfile(await createTestUser(), { [field]: value }), field);
+    expectFieldError(await putProfile(await createTestUser(), { [field]: value }), field);
   });
 
   it('gives a handle to one of two users who request it at once', async () => {
     const users = await createTestUsers(2);
 
     const responses = await Promise.all(
-      users.map((user) => updateProfile(user, { handle: 'popular' })),
+      users.map((user) => putProfile(user, { handle: 'popular' })),
     );
 
     expect(responses.map((response) => response.body.error?.code).sort()).toEqual([
@@ -60,13 +56,13 @@ describe('PUT /me/profile', () => {
   it('keeps the avatar when avatarMediaId is absent', async () => {
     const { user, avatar } = await createUserWithAvatar();
 
-    expect((await updateProfile(user)).body.avatarUrl).toBe(avatar.url);
+    expect((await putProfile(user)).body.avatarUrl).toBe(avatar.url);
   });
 
   it('accepts a retry that names the attached avatar', async () => {
     const { user, avatar } = await createUserWithAvatar();
 
-    await updateProfile(user, { avatarMediaId: avatar.id }).expect(200);
+    await putProfile(user, { avatarMediaId: avatar.id }).expect(200);
 
     await api.get(avatar.url).expect(200);
   });
@@ -74,14 +70,14 @@ describe('PUT /me/profile', () => {
   it('removes the avatar when avatarMediaId is null', async () => {
     const { user } = await createUserWithAvatar();
 
-    expect((await updateProfile(user, { avatarMediaId: null })).body.avatarUrl).toBeNull();
+    expect((await putProfile(user, { avatarMediaId: null })).body.avatarUrl).toBeNull();
   });
 
   it('deletes the file of a replaced avatar', async () => {
     const { user, avatar } = await createUserWithAvatar();
     const newAvatar = await uploadTestImage(user, 'avatar');
 
-    await updateProfile(user, { avatarMediaId: newAvatar.id }).expect(200);
+    await putProfile(user, { avatarMediaId: newAvatar.id }).expect(200);
 
     await api.get(avatar.url).expect(404);
   });
@@ -90,11 +86,7 @@ describe('PUT /me/profile', () => {
     const user = await createTestUser({ displayName: 'Unchanged' });
     const foreignAvatar = await uploadTestImage(await createTestUser(), 'avatar');
 
-    expectError(
-      await updateProfile(user, { avatarMediaId: foreignAvatar.id }),
-      409,
-      'media_expired',
-    );
+    expectError(await putProfile(user, { avatarMediaId: foreignAvatar.id }), 409, 'media_expired');
     expect(await getProfile(user, user.id)).toMatchObject({
       displayName: 'Unchanged',
       avatarUrl: null,
