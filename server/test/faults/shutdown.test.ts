@@ -7,10 +7,10 @@ import { startServerProcess } from '../support/serverProcess.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { createApiClient, createTestUser } from '../support/users.js';
 
-/** Blocks every write to `looks` until the returned transaction ends. */
-async function lockLooksTable() {
+/** Holds the lock that `statement` takes until the returned transaction ends. */
+async function acquireLock(statement) {
   const transaction = await db.startTransaction().execute();
-  await sql`lock table looks in exclusive mode`.execute(transaction);
+  await statement.execute(transaction);
   return transaction;
 }
 
@@ -20,7 +20,8 @@ describe('on SIGTERM', () => {
     const user = await createTestUser();
     const look = await createTestLook(user);
     const socket = await connectSocket(user, server.url);
-    const lock = await lockLooksTable();
+    // A table lock would also block a scheduled job, which the shutdown waits for first.
+    const lock = await acquireLock(sql`select from looks where id = ${look.id} for update`);
     const status = createApiClient(user.token, server.url)
       .patch(`/looks/${look.id}`)
       .send({ caption: 'Edited' })
@@ -47,7 +48,7 @@ describe('on SIGTERM', () => {
 
   it('finishes a running job', async () => {
     const server = await startServerProcess();
-    const lock = await lockLooksTable();
+    const lock = await acquireLock(sql`lock table looks in exclusive mode`);
     await sql`select graphile_worker.add_job('recompute-scores', job_key => 'test')`.execute(db);
     await waitForBlockedQuery();
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { api, db, sentEmails } from './server.js';
 
 export function generateEmail() {
@@ -30,7 +31,7 @@ export async function signInByLink(email: string, client = api) {
 export async function expireMagicTokens(email: string) {
   await db
     .updateTable('magicTokens')
-    .set({ expiresAt: new Date(Date.now() - 1) })
+    .set({ expiresAt: sql`now() - interval '1 second'` })
     .where('email', '=', email)
     .execute();
 }

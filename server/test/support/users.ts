@@ -1,9 +1,10 @@
-import { randomBytes } from 'node:crypto';
 import type { Insertable } from 'kysely';
 import supertest from 'supertest';
 import { createSession } from '../../src/auth/sessions.js';
 import type { Users, UserStatus } from '../../src/database/types.generated.js';
 import { db, serverUrl } from './server.js';
+
+let createdUserCount = 0;
 
 export function createApiClient(token: string, url = serverUrl) {
   return supertest.agent(url).auth(token, { type: 'bearer' });
@@ -11,7 +12,9 @@ export function createApiClient(token: string, url = serverUrl) {
 
 /** Creates a signed-in user with a complete profile. `user.api` sends requests as that user. */
 export async function createTestUser(columns: Insertable<Users> = {}) {
-  const handle = columns.handle ?? `user_${randomBytes(6).toString('hex')}`;
+  createdUserCount += 1;
+  // The padding keeps one handle from being a prefix of another.
+  const handle = columns.handle ?? `user_${String(createdUserCount).padStart(5, '0')}`;
   const email = columns.email ?? `${handle}@example.com`;
   const { id } = await db
     .insertInto('users')
