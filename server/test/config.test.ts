@@ -18,7 +18,9 @@ describe('readConfig', () => {
   });
 
   it.each(Object.keys(REQUIRED_VARIABLES))('names %s when it is missing', (name) => {
-    expect(() => readConfig({})).toThrow(`${name}: is required`);
+    expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: undefined })).toThrow(
+      `${name}: is required`,
+    );
   });
 
   it('names an invalid variable', () => {

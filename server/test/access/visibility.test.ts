@@ -35,12 +35,13 @@ describe.each(SCENARIOS)('when $name', ({ restrict, allowed, denied }) => {
     await restrict(graph);
   });
 
-  it.each(Object.entries(allowed))('allows %s', async (_name, reachesAuthor) => {
-    expect(await reachesAuthor(graph)).toBe(true);
-  });
-
+  // Denied cases run first, because an allowed sendMessage replaces the lastMessage that they read.
   it.each(Object.entries(denied))('denies %s', async (_name, reachesAuthor) => {
     expect(await reachesAuthor(graph)).toBe(false);
+  });
+
+  it.each(Object.entries(allowed))('allows %s', async (_name, reachesAuthor) => {
+    expect(await reachesAuthor(graph)).toBe(true);
   });
 });
 

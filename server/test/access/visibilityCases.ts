@@ -1,4 +1,5 @@
 // Each case is named by its operationId, and resolves to whether the viewer reached the author.
+// The cases share one graph and run in order, so reads come before writes.
 import { sendComment } from '../support/comments.js';
 import { postMessage } from '../support/messages.js';
 import type { SocialGraph } from '../support/socialGraph.js';

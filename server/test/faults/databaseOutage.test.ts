@@ -78,8 +78,8 @@ describe('when database connections are cut', () => {
   });
 
   it('runs jobs again after recovery', async () => {
-    const [lookId] = await insertLookRows(user, 1, { feedScore: 0 });
     await simulateOutage();
+    const [lookId] = await insertLookRows(user, 1, { feedScore: 0 });
 
     await sql`select graphile_worker.add_job('recompute-scores')`.execute(db);
 

@@ -57,12 +57,13 @@ describe('matching', () => {
   });
 
   it('omits the viewer and blocked and suspended users', async () => {
-    const viewer = await createTestUser({ handle: 'omitted_viewer' });
-    await insertBlock(await createTestUser({ handle: 'omitted_blocker' }), viewer);
-    await insertBlock(viewer, await createTestUser({ handle: 'omitted_blocked' }));
-    await createTestUser({ handle: 'omitted_suspended', status: 'suspended' });
+    const viewer = await createTestUser({ handle: 'filter_viewer' });
+    await insertBlock(await createTestUser({ handle: 'filter_blocker' }), viewer);
+    await insertBlock(viewer, await createTestUser({ handle: 'filter_blocked' }));
+    await createTestUser({ handle: 'filter_suspended', status: 'suspended' });
+    await createTestUser({ handle: 'filter_visible' });
 
-    expect(await searchHandles(viewer, 'omitted')).toEqual([]);
+    expect(await searchHandles(viewer, 'filter')).toEqual(['filter_visible']);
   });
 
   it('finds a user by any display name', async () => {

@@ -50,7 +50,7 @@ it("emits message:read to the room and to the reader's other devices", async () 
   const senderEvent = waitForEvent(socket, 'message:read');
   const readerEvent = waitForEvent(await connectSocket(recipient), 'message:read');
 
-  await recipient.api.post(`/conversations/${conversationId}/read`);
+  await recipient.api.post(`/conversations/${conversationId}/read`).expect(204);
 
   const expectedReceipt = { conversationId, readerId: recipient.id, readUntil: message.createdAt };
   expect(await senderEvent).toMatchObject(expectedReceipt);
@@ -64,7 +64,7 @@ it('emits no message:read to a socket that left the room', async () => {
   await socket.emitWithAck('conversation:leave', { conversationId });
   const receipts = collectEvents(socket, 'message:read');
 
-  await recipient.api.post(`/conversations/${conversationId}/read`);
+  await recipient.api.post(`/conversations/${conversationId}/read`).expect(204);
 
   await Promise.all([
     waitForEvent(socket, 'message:new'),

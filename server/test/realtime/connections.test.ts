@@ -47,6 +47,8 @@ describe('signing out', () => {
     await user.api.post('/auth/logout').expect(204);
 
     await expect.poll(() => socket.connected).toBe(false);
+    // Packets arrive in order, so a disconnection would precede this acknowledgement.
+    await otherSessionSocket.emitWithAck('look:leave', {});
     expect(otherSessionSocket.connected).toBe(true);
   });
 });
