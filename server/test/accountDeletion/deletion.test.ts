@@ -19,12 +19,19 @@ it('ends every session and closes its sockets', async () => {
   expectError(await createApiClient(otherSession.token).get('/me'), 401, 'session_invalid');
 });
 
-it('frees the e-mail address and the handle', async () => {
-  const [user, otherUser] = await createTestUsers(2);
+it('frees the e-mail address', async () => {
+  const user = await createTestUser();
 
   await user.api.delete('/me').expect(204);
 
   expect((await signUp(user.email)).body.user).toMatchObject({ email: user.email, handle: null });
+});
+
+it('frees the handle', async () => {
+  const [user, otherUser] = await createTestUsers(2);
+
+  await user.api.delete('/me').expect(204);
+
   expect((await otherUser.api.get(`/handles/${user.handle}`)).body).toEqual({ isAvailable: true });
 });
 

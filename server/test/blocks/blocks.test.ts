@@ -5,7 +5,7 @@ import { createTestLook, getFeedLookIds } from '../support/looks.js';
 import { createTestConversation, listConversations, postMessage } from '../support/messages.js';
 import { blockUser } from '../support/safety.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
-import { createTestUsers, getProfile, insertFollow } from '../support/users.js';
+import { createTestUser, createTestUsers, getProfile, insertFollow } from '../support/users.js';
 
 const RACE_COUNT = 10;
 const NO_FOLLOWS = { followerCount: 0, followingCount: 0 };
@@ -56,10 +56,15 @@ describe('blocking', () => {
     expect(await events).toEqual([{ userId: blocked.id }, { userId: blocker.id }]);
   });
 
-  it("refuses the user's own id and an unknown id", async () => {
-    const [user] = await createTestUsers(1);
+  it("refuses the user's own id", async () => {
+    const user = await createTestUser();
 
     expectError(await user.api.put(`/users/${user.id}/block`), 403, 'forbidden');
+  });
+
+  it('refuses an unknown id', async () => {
+    const user = await createTestUser();
+
     expectError(await user.api.put(`/users/${randomUUID()}/block`), 404, 'not_found');
   });
 });

@@ -15,12 +15,19 @@ import { api } from '../support/server.js';
 import { insertBlock } from '../support/users.js';
 
 describe('POST /looks/:id/comments', () => {
-  it('stores trimmed text as typed, and counts it', async () => {
+  it('stores trimmed text as typed', async () => {
     const { author, lookId } = await createCommentThread();
 
     const comment = await createTestComment(author, lookId, { body: '  <b>Love</b> it & you\n' });
 
     expect(comment).toMatchObject({ body: '<b>Love</b> it & you', author: { id: author.id } });
+  });
+
+  it("increments the look's commentCount", async () => {
+    const { author, lookId } = await createCommentThread();
+
+    await createTestComment(author, lookId);
+
     expect(await getLook(author, lookId)).toMatchObject({ commentCount: 1 });
   });
 
@@ -78,12 +85,19 @@ describe('POST /looks/:id/comments', () => {
     expectError(await sendComment(reader, lookId, { id }), 409, 'id_conflict');
   });
 
-  it('refuses the 61st comment in a minute, but still answers a retry', async () => {
+  it('refuses the 61st comment in a minute', async () => {
+    const { author, lookId } = await createCommentThread();
+    await createTestComment(author, lookId);
+    await consumeRateLimit('commentsAndMessages', author.id, 59);
+
+    expectError(await sendComment(author, lookId), 429, 'rate_limited');
+  });
+
+  it('returns the first result to a retry past the rate limit', async () => {
     const { author, lookId } = await createCommentThread();
     const comment = await createTestComment(author, lookId);
     await consumeRateLimit('commentsAndMessages', author.id, 59);
 
-    expectError(await sendComment(author, lookId), 429, 'rate_limited');
     expect(await createTestComment(author, lookId, { id: comment.id })).toEqual(comment);
   });
 

@@ -58,15 +58,16 @@ describe('GET /me/received-comments', () => {
     });
   });
 
-  it('neither lists nor counts deleted comments and those of blocked users', async () => {
-    const { creator, author, reader, lookId } = await createCommentThread();
-    const { id } = await createTestComment(author, lookId);
-    await createTestComment(reader, lookId);
+  it.each([
+    ['a deleted comment', ({ author }, id) => author.api.delete(`/comments/${id}`).expect(204)],
+    ["a blocked user's comment", ({ creator, author }) => insertBlock(creator, author)],
+  ])('omits %s from items and unreadCount', async (_description, hideComment) => {
+    const thread = await createCommentThread();
+    const { id } = await createTestComment(thread.author, thread.lookId);
 
-    await author.api.delete(`/comments/${id}`).expect(204);
-    await insertBlock(creator, reader);
+    await hideComment(thread, id);
 
-    expect(await getReceivedComments(creator)).toMatchObject({ items: [], unreadCount: 0 });
+    expect(await getReceivedComments(thread.creator)).toMatchObject({ items: [], unreadCount: 0 });
   });
 });
 

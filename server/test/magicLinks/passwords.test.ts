@@ -8,7 +8,7 @@ import { db } from '../support/server.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { createApiClient, createTestUser } from '../support/users.js';
 
-const NEW_PASSWORD = ' second password ';
+const NEW_PASSWORD = 'second password';
 
 function putPassword(token: string, password = NEW_PASSWORD) {
   return createApiClient(token).put('/me/password').send({ password });
@@ -59,15 +59,23 @@ describe('a later proof of an address', () => {
 });
 
 describe('PUT /me/password', () => {
-  it('replaces the password, without trimming it', async () => {
+  it('replaces the password', async () => {
     const { token, user } = await signInByLink(generateEmail());
     await putPassword(token, TEST_PASSWORD).expect(200);
 
     await putPassword(token).expect(200);
 
     expect((await logIn(user.email, NEW_PASSWORD)).status).toBe(200);
-    expect((await logIn(user.email, NEW_PASSWORD.trim())).status).toBe(401);
     expect((await logIn(user.email, TEST_PASSWORD)).status).toBe(401);
+  });
+
+  it('does not trim the password', async () => {
+    const { token, user } = await signInByLink(generateEmail());
+
+    await putPassword(token, ' two spaces ').expect(200);
+
+    await logIn(user.email, ' two spaces ').expect(200);
+    await logIn(user.email, 'two spaces').expect(401);
   });
 
   it('ends every session but its own, and closes their sockets', async () => {

@@ -181,12 +181,19 @@ describe('verifying a code', () => {
 });
 
 describe('POST /auth/magic/preview', () => {
-  it('returns only the address and leaves the link valid', async () => {
+  it('returns only the address', async () => {
     const { email, token } = await requestMagicEmail();
 
     const response = await api.post('/auth/magic/preview').send({ token });
 
     expect(response.body).toEqual({ email });
+  });
+
+  it('does not consume the token', async () => {
+    const { token } = await requestMagicEmail();
+
+    await api.post('/auth/magic/preview').send({ token }).expect(200);
+
     expect((await verifyProof({ token })).status).toBe(200);
   });
 
