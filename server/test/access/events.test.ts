@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createTestComment, sendComment } from '../support/comments.js';
+import { createTestComment, postComment } from '../support/comments.js';
 import { postMessage, sendTestMessage } from '../support/messages.js';
 import { listPushPayloads, sentPushes } from '../support/server.js';
 import {
@@ -20,37 +20,38 @@ const RECORDED_EVENTS = [
 
 /** Attempts everything that emits the author or their content. A restriction refuses some of it. */
 async function triggerEvents(graph, deletedComment) {
-  const { viewer, author, friend, look, viewerLook, comment, conversationId } = graph;
+  const { viewer, author, thirdUser, look, viewerLook, comment, conversationId } = graph;
   const sharedLook = { kind: 'look', lookId: look.id };
   await author.api.put(`/users/${viewer.id}/follow`);
-  await sendComment(author, graph.friendLook.id);
-  await sendComment(author, viewerLook.id);
+  await postComment(author, graph.thirdUserLook.id);
+  await postComment(author, viewerLook.id);
   await author.api.delete(`/comments/${deletedComment.id}`);
   await postMessage(author, conversationId, sharedLook);
   await author.api.post(`/conversations/${conversationId}/read`);
-  await sendComment(friend, viewerLook.id, { replyToCommentId: comment.id });
-  await postMessage(friend, graph.friendConversationId, sharedLook);
+  await postComment(thirdUser, viewerLook.id, { replyToCommentId: comment.id });
+  await postMessage(thirdUser, graph.thirdUserConversationId, sharedLook);
 }
 
 /** Returns the names of the events and pushes to the viewer that mention the account or content. */
-async function recordDeliveries(restrict) {
+async function recordDeliveries(applyRestriction) {
   const graph = await createSocialGraph();
-  const { viewer, author, friend } = graph;
-  const deletedComment = await createTestComment(author, graph.friendLook.id);
+  const { viewer, author, thirdUser } = graph;
+  const deletedComment = await createTestComment(author, graph.thirdUserLook.id);
   // The viewer joins first, so that each event has to be checked, and not only the join.
   const socket = await connectSocket(viewer);
-  await socket.emitWithAck('look:join', { lookId: graph.friendLook.id });
+  await socket.emitWithAck('look:join', { lookId: graph.thirdUserLook.id });
   await socket.emitWithAck('look:join', { lookId: graph.viewerLook.id });
   await socket.emitWithAck('conversation:join', { conversationId: graph.conversationId });
-  await restrict(graph);
+  await applyRestriction(graph);
 
   const deliveries = [];
-  const record = (name, payload) => deliveries.push({ name, json: JSON.stringify(payload) });
-  for (const name of RECORDED_EVENTS) socket.on(name, (payload) => record(name, payload));
+  const recordDelivery = (name, payload) =>
+    deliveries.push({ name, json: JSON.stringify(payload) });
+  for (const name of RECORDED_EVENTS) socket.on(name, (payload) => recordDelivery(name, payload));
   sentPushes.length = 0;
   await triggerEvents(graph, deletedComment);
   for (const payload of listPushPayloads(viewer)) {
-    record(`push:${payload.target.kind}`, payload);
+    recordDelivery(`push:${payload.target.kind}`, payload);
   }
 
   const listNames = (ids) =>
@@ -58,7 +59,7 @@ async function recordDeliveries(restrict) {
       deliveries.filter(({ json }) => ids.some((id) => json.includes(id))).map(({ name }) => name),
     );
   // A socket receives events in order, so this message arrives after all the others.
-  const sentinel = await sendTestMessage(friend, graph.friendConversationId);
+  const sentinel = await sendTestMessage(thirdUser, graph.thirdUserConversationId);
   await expect.poll(() => listNames([sentinel.id])).toContain('message:new');
 
   return {
@@ -76,8 +77,11 @@ it('delivers every event and notification when nothing is restricted', async () 
 
 it.each(Object.entries(ACCOUNT_RESTRICTIONS))(
   'delivers nothing about the author when %s',
-  async (_name, restrict) => {
-    expect(await recordDeliveries(restrict)).toEqual({ account: new Set(), content: new Set() });
+  async (_name, applyRestriction) => {
+    expect(await recordDeliveries(applyRestriction)).toEqual({
+      account: new Set(),
+      content: new Set(),
+    });
   },
 );
 

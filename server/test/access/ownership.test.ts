@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { createTestCollection, saveLook } from '../support/collections.js';
-import { createTestComment, sendComment } from '../support/comments.js';
+import { createTestComment, postComment } from '../support/comments.js';
 import { buildLookRequest, createTestLook } from '../support/looks.js';
 import { buildVoiceFields, uploadTestImage } from '../support/media.js';
 import { createTestConversation, postMessage, sendTestMessage } from '../support/messages.js';
@@ -50,9 +50,13 @@ it.each([
   ['retag a photo', 400, () => editUserLook({ id: photo.id, tags: [] })],
   ['use an avatar', 409, () => putProfile(user, { avatarMediaId: avatarUpload.id })],
   ['delete a comment', 403, () => user.api.delete(`/comments/${comment.id}`)],
-  ['reuse the id of a comment', 409, () => sendComment(user, look.id, { id: comment.id })],
-  ['move a quote', 404, () => sendComment(user, userLook.id, { replyToCommentId: comment.id })],
-  ['comment with a clip', 409, () => sendComment(user, userLook.id, voiceFields)],
+  ['reuse the id of a comment', 409, () => postComment(user, look.id, { id: comment.id })],
+  [
+    'quote, on another look, a comment',
+    404,
+    () => postComment(user, userLook.id, { replyToCommentId: comment.id }),
+  ],
+  ['comment with a clip', 409, () => postComment(user, userLook.id, voiceFields)],
   ['send a clip', 409, () => postMessage(user, userConversationId, voiceFields)],
   ['reuse a message id', 409, () => postMessage(user, userConversationId, { id: message.id })],
   ['write in a conversation', 404, () => postMessage(user, conversationId)],
@@ -65,7 +69,7 @@ it.each([
   // These succeed without effect: an id that is not the user's counts as absent.
   ['remove from a collection', 204, () => user.api.delete(`${collectionUrl}/looks/${look.id}`)],
   [
-    'take over a tag',
+    'overwrite a tag',
     200,
     () =>
       editUserLook({ id: userLook.photos[0].id, tags: [{ ...photo.tags[0], name: 'Changed' }] }),

@@ -12,36 +12,36 @@ import { ACCOUNT_CASES, CONTENT_CASES, UNRESTRICTED_OPERATIONS } from './visibil
 const ALL_CASES = { ...CONTENT_CASES, ...ACCOUNT_CASES };
 
 const SCENARIOS = [
-  { name: 'nothing is restricted', restrict: () => {}, allowed: ALL_CASES, denied: {} },
+  { name: 'nothing is restricted', applyRestriction: () => {}, allowed: ALL_CASES, denied: {} },
   {
     name: "the author's content is hidden",
-    restrict: hideAuthorContent,
+    applyRestriction: hideAuthorContent,
     allowed: ACCOUNT_CASES,
     denied: CONTENT_CASES,
   },
-  ...Object.entries(ACCOUNT_RESTRICTIONS).map(([name, restrict]) => ({
+  ...Object.entries(ACCOUNT_RESTRICTIONS).map(([name, applyRestriction]) => ({
     name,
-    restrict,
+    applyRestriction,
     allowed: {},
     denied: ALL_CASES,
   })),
 ];
 
-describe.each(SCENARIOS)('when $name', ({ restrict, allowed, denied }) => {
+describe.each(SCENARIOS)('when $name', ({ applyRestriction, allowed, denied }) => {
   let graph;
 
   beforeAll(async () => {
     graph = await createSocialGraph();
-    await restrict(graph);
+    await applyRestriction(graph);
   });
 
   // Denied cases run first, because an allowed sendMessage replaces the lastMessage that they read.
-  it.each(Object.entries(denied))('denies %s', async (_name, reachesAuthor) => {
-    expect(await reachesAuthor(graph)).toBe(false);
+  it.each(Object.entries(denied))('denies %s', async (_name, canReachAuthor) => {
+    expect(await canReachAuthor(graph)).toBe(false);
   });
 
-  it.each(Object.entries(allowed))('allows %s', async (_name, reachesAuthor) => {
-    expect(await reachesAuthor(graph)).toBe(true);
+  it.each(Object.entries(allowed))('allows %s', async (_name, canReachAuthor) => {
+    expect(await canReachAuthor(graph)).toBe(true);
   });
 });
 

@@ -1,6 +1,6 @@
 // Each case is named by its operationId, and resolves to whether the viewer reached the author.
 // The cases share one graph and run in order, so reads come before writes.
-import { sendComment } from '../support/comments.js';
+import { postComment } from '../support/comments.js';
 import { postMessage } from '../support/messages.js';
 import type { SocialGraph } from '../support/socialGraph.js';
 import { connectSocket } from '../support/sockets.js';
@@ -55,8 +55,8 @@ export const CONTENT_CASES: Cases = {
 
   listMessages: ({ viewer, conversationId, message }) =>
     containsId(viewer.api.get(`/conversations/${conversationId}/messages`), message),
-  'listMessages: a look shared by a third user': ({ viewer, friendConversationId, look }) =>
-    containsId(viewer.api.get(`/conversations/${friendConversationId}/messages`), look),
+  'listMessages: a look shared by a third user': ({ viewer, thirdUserConversationId, look }) =>
+    containsId(viewer.api.get(`/conversations/${thirdUserConversationId}/messages`), look),
   getConversation: ({ viewer, conversationId, message }) =>
     containsId(viewer.api.get(`/conversations/${conversationId}`), message),
   listConversations: ({ viewer, message }) => containsId(viewer.api.get('/conversations'), message),
@@ -75,11 +75,11 @@ export const CONTENT_CASES: Cases = {
     isAccepted(
       viewer.api.post(`/tags/${look.photos[0].tags[0].id}/events`).send({ kind: 'open_link' }),
     ),
-  createComment: ({ viewer, look }) => isAccepted(sendComment(viewer, look.id)),
+  createComment: ({ viewer, look }) => isAccepted(postComment(viewer, look.id)),
   'createComment: a quote': ({ viewer, viewerLook, comment }) =>
-    containsId(sendComment(viewer, viewerLook.id, { replyToCommentId: comment.id }), comment),
-  'sendMessage: a shared look': ({ viewer, friendConversationId, look }) =>
-    isAccepted(postMessage(viewer, friendConversationId, { kind: 'look', lookId: look.id })),
+    containsId(postComment(viewer, viewerLook.id, { replyToCommentId: comment.id }), comment),
+  'sendMessage: a shared look': ({ viewer, thirdUserConversationId, look }) =>
+    isAccepted(postMessage(viewer, thirdUserConversationId, { kind: 'look', lookId: look.id })),
   'socket look:join': async ({ viewer, look }) =>
     (await (await connectSocket(viewer)).emitWithAck('look:join', { lookId: look.id })).ok,
 };
@@ -90,14 +90,14 @@ export const ACCOUNT_CASES: Cases = {
     (await viewer.api.get(`/users/${author.id}`)).body.isBlocked === false,
   searchUsers: ({ viewer, author }) =>
     containsId(viewer.api.get('/users').query({ query: author.handle }), author),
-  "listFollowers: the author's": ({ viewer, author, friend }) =>
-    containsId(viewer.api.get(`/users/${author.id}/followers`), friend),
-  "listFollowing: the author's": ({ viewer, author, friend }) =>
-    containsId(viewer.api.get(`/users/${author.id}/following`), friend),
-  "listFollowers: a third user's": ({ viewer, author, friend }) =>
-    containsId(viewer.api.get(`/users/${friend.id}/followers`), author),
-  "listFollowing: a third user's": ({ viewer, author, friend }) =>
-    containsId(viewer.api.get(`/users/${friend.id}/following`), author),
+  "listFollowers: the author's": ({ viewer, author, thirdUser }) =>
+    containsId(viewer.api.get(`/users/${author.id}/followers`), thirdUser),
+  "listFollowing: the author's": ({ viewer, author, thirdUser }) =>
+    containsId(viewer.api.get(`/users/${author.id}/following`), thirdUser),
+  "listFollowers: a third user's": ({ viewer, author, thirdUser }) =>
+    containsId(viewer.api.get(`/users/${thirdUser.id}/followers`), author),
+  "listFollowing: a third user's": ({ viewer, author, thirdUser }) =>
+    containsId(viewer.api.get(`/users/${thirdUser.id}/following`), author),
 
   followUser: ({ viewer, author }) => isAccepted(viewer.api.put(`/users/${author.id}/follow`)),
   openConversation: ({ viewer, author }) =>

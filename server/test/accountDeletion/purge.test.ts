@@ -16,7 +16,7 @@ const PERSONAL_TEXT = 'Personal text';
 
 const moderator = await createTestModerator();
 const graph = await createSocialGraph();
-const { viewer, author, friend, look, viewerLook, friendLook } = graph;
+const { viewer, author, thirdUser, look, viewerLook, thirdUserLook } = graph;
 
 async function addAuthorActivity() {
   const avatar = await uploadTestImage(author, 'avatar');
@@ -27,7 +27,7 @@ async function addAuthorActivity() {
   await castVote(author, viewerLook.id, 'thing', createQueueHeaders(crypto.randomUUID(), 1));
   const [tag] = viewerLook.photos[0].tags;
   await author.api.post(`/tags/${tag.id}/events`).send({ kind: 'open_link' }).expect(204);
-  await createTestComment(author, friendLook.id, { body: PERSONAL_TEXT });
+  await createTestComment(author, thirdUserLook.id, { body: PERSONAL_TEXT });
   await createTestComment(viewer, look.id, await buildVoiceFields(viewer));
   await sendTestMessage(author, graph.conversationId, { body: PERSONAL_TEXT });
   await blockUser(author, await createTestUser());
@@ -36,12 +36,16 @@ async function addAuthorActivity() {
 
 async function addReports() {
   const sharedLook = { kind: 'look', lookId: look.id };
-  const sharingMessage = await sendTestMessage(friend, graph.friendConversationId, sharedLook);
+  const sharingMessage = await sendTestMessage(
+    thirdUser,
+    graph.thirdUserConversationId,
+    sharedLook,
+  );
   const targets = [buildTarget('user', author), buildTarget('message', sharingMessage)];
   for (const target of [...targets, ...listContentTargets(graph)]) {
     await postReport(viewer, target).expect(204);
   }
-  await postReport(author, buildTarget('user', friend)).expect(204);
+  await postReport(author, buildTarget('user', thirdUser)).expect(204);
 }
 
 /** Searches every column of every table, so that a table added later is covered too. */
@@ -78,7 +82,7 @@ it("keeps the user's id only where others see a deleted user", async () => {
 });
 
 it("leaves only other users' photos on disk", async () => {
-  const expectedFileNames = [viewerLook, friendLook]
+  const expectedFileNames = [viewerLook, thirdUserLook]
     .flatMap(({ photos: [photo] }) => [photo.url, photo.thumbnailUrl])
     .map((url) => path.basename(url));
 
@@ -90,8 +94,8 @@ it('corrects the vote, comment, tag and follow counters', async () => {
 
   expect(tagStats.body.items).toMatchObject([{ openCount: 0 }]);
   expect(await getLook(viewer, viewerLook.id)).toMatchObject({ thingCount: 0, commentCount: 1 });
-  expect(await getLook(viewer, friendLook.id)).toMatchObject({ commentCount: 0 });
-  expect(await getProfile(viewer, friend.id)).toMatchObject({
+  expect(await getLook(viewer, thirdUserLook.id)).toMatchObject({ commentCount: 0 });
+  expect(await getProfile(viewer, thirdUser.id)).toMatchObject({
     followerCount: 0,
     followingCount: 0,
   });
@@ -102,8 +106,8 @@ it("keeps the other participant's messages", async () => {
 });
 
 it('keeps a report that the user sent', async () => {
-  expect(await findReportGroup(moderator, buildTarget('user', friend))).toMatchObject({
-    preview: { handle: friend.handle },
+  expect(await findReportGroup(moderator, buildTarget('user', thirdUser))).toMatchObject({
+    preview: { handle: thirdUser.handle },
     reports: [{ reporter: { handle: 'deleted user' } }],
   });
 });

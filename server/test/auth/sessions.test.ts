@@ -45,7 +45,7 @@ describe('POST /auth/login', () => {
     expectError(await logIn(user.email), 401, 'credentials_invalid');
   });
 
-  it('signs in a suspended user, who needs the notice', async () => {
+  it('signs in a suspended user and returns that status', async () => {
     const user = await createUserWithPassword();
     await setUserStatus(user, 'suspended');
 

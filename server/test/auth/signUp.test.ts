@@ -66,7 +66,7 @@ describe('POST /auth/signup', () => {
     [8, 201],
     [128, 201],
     [129, 400],
-  ])('answers a password of %i emoji with status %i', async (length, expectedStatus) => {
+  ])('responds to a password of %i emoji with %i', async (length, expectedStatus) => {
     await signUp(`length${length}@example.com`, '👗'.repeat(length)).expect(expectedStatus);
   });
 

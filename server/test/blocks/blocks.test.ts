@@ -7,7 +7,7 @@ import { blockUser } from '../support/safety.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
 import { createTestUser, createTestUsers, getProfile, insertFollow } from '../support/users.js';
 
-const RACE_COUNT = 10;
+const RACE_REPEAT_COUNT = 10;
 const NO_FOLLOWS = { followerCount: 0, followingCount: 0 };
 
 async function listBlockedIds(user) {
@@ -46,7 +46,7 @@ describe('blocking', () => {
     expect(await listBlockedIds(blocker)).toEqual([]);
   });
 
-  it('tells the open apps of both users', async () => {
+  it('emits user:unavailable to both users', async () => {
     const [blocker, blocked] = await createTestUsers(2);
     const sockets = [await connectSocket(blocker), await connectSocket(blocked)];
     const events = Promise.all(sockets.map((socket) => waitForEvent(socket, 'user:unavailable')));
@@ -70,7 +70,7 @@ describe('blocking', () => {
 });
 
 describe('unblocking', () => {
-  it("brings the user's looks back", async () => {
+  it("restores the user's looks to the feed", async () => {
     const [blocker, blocked] = await createTestUsers(2);
     const look = await createTestLook(blocked);
     await blockUser(blocker, blocked);
@@ -81,18 +81,18 @@ describe('unblocking', () => {
   });
 
   it("keeps the other user's block", async () => {
-    const [first, second] = await createTestUsers(2);
-    await blockUser(first, second);
-    await blockUser(second, first);
+    const [firstUser, secondUser] = await createTestUsers(2);
+    await blockUser(firstUser, secondUser);
+    await blockUser(secondUser, firstUser);
 
-    await first.api.delete(`/users/${second.id}/block`).expect(204);
+    await firstUser.api.delete(`/users/${secondUser.id}/block`).expect(204);
 
-    expectError(await first.api.get(`/users/${second.id}`), 404, 'not_found');
+    expectError(await firstUser.api.get(`/users/${secondUser.id}`), 404, 'not_found');
   });
 });
 
 describe('a request that races a block', () => {
-  it('leaves no follow', { repeats: RACE_COUNT }, async () => {
+  it('leaves no follow', { repeats: RACE_REPEAT_COUNT }, async () => {
     const [blocker, blocked] = await createTestUsers(2);
 
     const [followResponse] = await Promise.all([
@@ -105,7 +105,7 @@ describe('a request that races a block', () => {
     expect(await getProfile(blocker, blocker.id)).toMatchObject(NO_FOLLOWS);
   });
 
-  it('leaves no visible message', { repeats: RACE_COUNT }, async () => {
+  it('leaves no visible message', { repeats: RACE_REPEAT_COUNT }, async () => {
     const { sender, recipient, conversationId } = await createTestConversation();
 
     const [messageResponse] = await Promise.all([

@@ -39,7 +39,7 @@ it('accepts a name of 40 family emoji', async () => {
   expect(await createTestCollection(await createTestUser(), name)).toMatchObject({ name });
 });
 
-it('holds the limit of 100 collections under concurrent requests', async () => {
+it('enforces the limit of 100 collections under concurrent requests', async () => {
   const owner = await createTestUser();
   const rows = Array.from({ length: 98 }, (_, index) => ({ ownerId: owner.id, name: `${index}` }));
   await db.insertInto('collections').values(rows).execute();
@@ -83,9 +83,11 @@ it('deletes a collection and keeps its looks', async () => {
 
 it.each(['patch', 'delete'])('refuses to %s "Saved"', async (method) => {
   const owner = await createTestUser();
-  const [saved] = (await listCollections(owner)).items;
+  const [defaultCollection] = (await listCollections(owner)).items;
 
-  const response = await owner.api[method](`/collections/${saved.id}`).send({ name: 'Other' });
+  const response = await owner.api[method](`/collections/${defaultCollection.id}`).send({
+    name: 'Other',
+  });
 
   expectError(response, 403, 'collection_read_only');
 });

@@ -27,17 +27,17 @@ async function createSavedLook() {
 describe('saving', () => {
   it('keeps a look in several collections, once in each', async () => {
     const { owner, collection, look, listPath } = await createSavedLook();
-    const work = await createTestCollection(owner, 'Work');
+    const otherCollection = await createTestCollection(owner, 'Work');
 
     await saveLook(owner, collection.id, look.id);
-    await saveLook(owner, work.id, look.id);
+    await saveLook(owner, otherCollection.id, look.id);
 
     const { viewerCollectionIds } = await getLook(owner, look.id);
-    expect(viewerCollectionIds.sort()).toEqual([collection.id, work.id].sort());
+    expect(viewerCollectionIds.sort()).toEqual([collection.id, otherCollection.id].sort());
     expect(await getLookIds(owner, listPath)).toEqual([look.id]);
   });
 
-  it('covers a collection with its three most recently saved looks', async () => {
+  it('takes coverPhotos from the three most recently saved looks', async () => {
     const { owner, creator, collection } = await createSavedLook();
     const looks = await Promise.all([1, 2, 3].map(() => createTestLook(creator)));
     for (const look of looks) await saveLook(owner, collection.id, look.id);
@@ -85,7 +85,7 @@ describe.each([
   ['its creator blocks the viewer', ({ creator, owner }) => insertBlock(creator, owner)],
   ['its creator is suspended', ({ creator }) => setUserStatus(creator, 'suspended')],
 ])('a look, after %s', (_description, removeLook) => {
-  it('leaves the grids, counts and covers', async () => {
+  it('is omitted from the lists, lookCount and coverPhotos', async () => {
     const savedLook = await createSavedLook();
     const { owner, look, listPath } = savedLook;
     await castVote(owner, look.id, 'thing');

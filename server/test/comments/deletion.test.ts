@@ -5,7 +5,7 @@ import {
   createTestComment,
   createTestVoiceComment,
   getCommentPage,
-  sendComment,
+  postComment,
 } from '../support/comments.js';
 import { api } from '../support/server.js';
 
@@ -44,7 +44,7 @@ describe('DELETE /comments/:id', () => {
     const { id } = await createTestComment(author, lookId);
     await creator.api.delete(`/comments/${id}`).expect(204);
 
-    expectError(await sendComment(author, lookId, { id }), 404, 'not_found');
+    expectError(await postComment(author, lookId, { id }), 404, 'not_found');
     expect((await getCommentPage(author, lookId)).items).toEqual([]);
   });
 });

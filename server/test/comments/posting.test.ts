@@ -6,7 +6,7 @@ import {
   createTestComment,
   createTestVoiceComment,
   getCommentPage,
-  sendComment,
+  postComment,
 } from '../support/comments.js';
 import { createTestLook, getLook, hideLook } from '../support/looks.js';
 import { buildVoiceFields } from '../support/media.js';
@@ -45,7 +45,7 @@ describe('POST /looks/:id/comments', () => {
   ])('refuses a body with %s', async (_description, body) => {
     const { author, lookId } = await createCommentThread();
 
-    expectFieldError(await sendComment(author, lookId, { body }), 'body');
+    expectFieldError(await postComment(author, lookId, { body }), 'body');
   });
 
   it('gives a voice comment the measured duration, its waveform and seekable audio', async () => {
@@ -61,7 +61,7 @@ describe('POST /looks/:id/comments', () => {
   it("refuses another user's clip", async () => {
     const { author, reader, lookId } = await createCommentThread();
 
-    const response = await sendComment(author, lookId, await buildVoiceFields(reader));
+    const response = await postComment(author, lookId, await buildVoiceFields(reader));
 
     expectError(response, 409, 'media_expired');
   });
@@ -82,7 +82,7 @@ describe('POST /looks/:id/comments', () => {
     const { author, reader, lookId } = await createCommentThread();
     const { id } = await createTestComment(author, lookId);
 
-    expectError(await sendComment(reader, lookId, { id }), 409, 'id_conflict');
+    expectError(await postComment(reader, lookId, { id }), 409, 'id_conflict');
   });
 
   it('refuses the 61st comment in a minute', async () => {
@@ -90,7 +90,7 @@ describe('POST /looks/:id/comments', () => {
     await createTestComment(author, lookId);
     await consumeRateLimit('commentsAndMessages', author.id, 59);
 
-    expectError(await sendComment(author, lookId), 429, 'rate_limited');
+    expectError(await postComment(author, lookId), 429, 'rate_limited');
   });
 
   it('returns the first result to a retry past the rate limit', async () => {
@@ -105,14 +105,14 @@ describe('POST /looks/:id/comments', () => {
     const { creator, author, lookId } = await createCommentThread();
     await insertBlock(creator, author);
 
-    expectError(await sendComment(author, lookId), 404, 'not_found');
+    expectError(await postComment(author, lookId), 404, 'not_found');
   });
 
   it('refuses even the creator while the look is hidden', async () => {
     const { creator, lookId } = await createCommentThread();
     await hideLook(lookId);
 
-    expectError(await sendComment(creator, lookId), 403, 'forbidden');
+    expectError(await postComment(creator, lookId), 403, 'forbidden');
   });
 });
 
@@ -140,6 +140,6 @@ describe('a reply', () => {
     const { author, lookId } = await createCommentThread();
     const { id } = await createTestComment(author, (await createTestLook()).id);
 
-    expectError(await sendComment(author, lookId, { replyToCommentId: id }), 404, 'not_found');
+    expectError(await postComment(author, lookId, { replyToCommentId: id }), 404, 'not_found');
   });
 });

@@ -30,7 +30,7 @@ async function simulateOutage() {
 }
 
 describe('when database connections are cut', () => {
-  it('answers requests under load with 503 and keeps the counters exact', async () => {
+  it('responds to requests under load with 503 and keeps the counters exact', async () => {
     const votePath = `/looks/${(await createTestLook()).id}/vote`;
     const statuses: number[] = [];
     async function voteUntilFailure() {

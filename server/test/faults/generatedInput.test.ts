@@ -13,7 +13,7 @@ import { connectSocket } from '../support/sockets.js';
 import { createTestModerator } from '../support/users.js';
 import { createArbitraryBuilder } from './inputArbitraries.js';
 
-const SAMPLING = { seed: 7, numRuns: 60 };
+const SAMPLE_OPTIONS = { seed: 7, numRuns: 60 };
 
 let user, buildArbitrary;
 
@@ -78,7 +78,7 @@ describe('generated bad input', () => {
         buildArbitrary(bodyContent?.schema ?? {}),
       );
 
-      for (const [parameterValues, body] of fc.sample(inputArbitrary, SAMPLING)) {
+      for (const [parameterValues, body] of fc.sample(inputArbitrary, SAMPLE_OPTIONS)) {
         await db.deleteFrom('rateLimits').execute();
         const response = await sendRequest(operation, parameterValues, body);
         expect(response.status, JSON.stringify({ parameterValues, body })).toBeLessThan(500);
@@ -90,7 +90,7 @@ describe('generated bad input', () => {
     const socket = await connectSocket(user);
     const payloadArbitrary = buildArbitrary(z.toJSONSchema(event.payload, { io: 'input' }));
 
-    for (const payload of fc.sample(payloadArbitrary, SAMPLING)) {
+    for (const payload of fc.sample(payloadArbitrary, SAMPLE_OPTIONS)) {
       const acknowledgement = await socket.emitWithAck(event.name, payload);
       expect(acknowledgement.error?.code, JSON.stringify(payload)).not.toBe('internal_error');
     }

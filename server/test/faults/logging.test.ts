@@ -8,7 +8,7 @@ import { startServerProcess } from '../support/serverProcess.js';
 const CREDENTIALS = { email: 'mia@example.com', password: 'secret-password' };
 
 describe('the production log', () => {
-  it('holds no token, code or password after successful and failed requests', async () => {
+  it('contains no token, code or password after successful and failed requests', async () => {
     const inbox = await startSmtpInbox();
     onTestFinished(inbox.stop);
     const proxy = await startDatabaseProxy();

@@ -14,7 +14,7 @@ const file = await createImage().jpeg().toBuffer();
 context.logger.level = 'silent';
 
 describe('when a disk write fails', () => {
-  it('answers 503, and accepts the retry once the directory is back', async () => {
+  it('responds with 503, and accepts the retry once the directory is restored', async () => {
     const user = await createTestUser();
     const unmountedDirectory = `${mediaStorage.directory}-unmounted`;
 

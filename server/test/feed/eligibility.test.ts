@@ -71,11 +71,11 @@ describe.each(['for_you', 'following'])('GET /feed?mode=%s', (mode) => {
 
   it('serves each of 250 looks once while others publish and scores change', async () => {
     const expectedLookIds = [look.id, ...(await insertLookRows(creator, 249))];
-    const heldLookIds = await getFeedLookIds(viewer, { mode, limit: 15 });
+    const loadedLookIds = await getFeedLookIds(viewer, { mode, limit: 15 });
     const votedLookIds = [];
 
-    while (heldLookIds.length > 0) {
-      const swipedLookIds = heldLookIds.splice(0, 10);
+    while (loadedLookIds.length > 0) {
+      const swipedLookIds = loadedLookIds.splice(0, 10);
       await Promise.all(swipedLookIds.map((lookId) => castVote(viewer, lookId, 'thing')));
       votedLookIds.push(...swipedLookIds);
 
@@ -86,8 +86,12 @@ describe.each(['for_you', 'following'])('GET /feed?mode=%s', (mode) => {
         expectedLookIds.push((await createTestLook(otherUser)).id);
         await refreshFeedScores(db);
       }
-      heldLookIds.push(
-        ...(await getFeedLookIds(viewer, { mode, limit: 10, excludedLookIds: heldLookIds.join() })),
+      loadedLookIds.push(
+        ...(await getFeedLookIds(viewer, {
+          mode,
+          limit: 10,
+          excludedLookIds: loadedLookIds.join(),
+        })),
       );
     }
 

@@ -23,10 +23,13 @@ async function insertScoredLook(user, ageHours: number, voteCounts = {}) {
 
 describe('For You', () => {
   it('ranks a higher THING share above a slightly newer look', async () => {
-    const likedLookId = await insertScoredLook(creator, 24, { thingCount: 18, nothingCount: 2 });
-    const dislikedLookId = await insertScoredLook(creator, 1, { thingCount: 20, nothingCount: 80 });
+    const highShareLookId = await insertScoredLook(creator, 24, {
+      thingCount: 18,
+      nothingCount: 2,
+    });
+    const lowShareLookId = await insertScoredLook(creator, 1, { thingCount: 20, nothingCount: 80 });
 
-    expect(await getFeedLookIds(viewer)).toEqual([likedLookId, dislikedLookId]);
+    expect(await getFeedLookIds(viewer)).toEqual([highShareLookId, lowShareLookId]);
   });
 
   it('ranks a new look above a popular look from three days ago', async () => {

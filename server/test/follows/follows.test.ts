@@ -130,16 +130,16 @@ describe('follow lists', () => {
   });
 
   it("lists followees newest first, with the viewer's own follow state", async () => {
-    const [viewer, creator, mutual, stranger] = await createTestUsers(4);
-    await insertFollow(creator, mutual);
-    await insertFollow(viewer, mutual);
-    await creator.api.put(`/users/${stranger.id}/follow`).expect(204);
+    const [viewer, creator, sharedFollowee, otherFollowee] = await createTestUsers(4);
+    await insertFollow(creator, sharedFollowee);
+    await insertFollow(viewer, sharedFollowee);
+    await creator.api.put(`/users/${otherFollowee.id}/follow`).expect(204);
 
     const response = await viewer.api.get(`/users/${creator.id}/following`).expect(200);
 
     expect(response.body.items).toMatchObject([
-      { id: stranger.id, isFollowing: false },
-      { id: mutual.id, isFollowing: true },
+      { id: otherFollowee.id, isFollowing: false },
+      { id: sharedFollowee.id, isFollowing: true },
     ]);
   });
 

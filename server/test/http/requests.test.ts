@@ -3,7 +3,7 @@ import { expectError, expectFieldError } from '../support/assertions.js';
 import { api } from '../support/server.js';
 
 describe('request handling', () => {
-  it('answers an unknown route in the error format', async () => {
+  it('responds to an unknown route in the error format', async () => {
     expectError(await api.get('/unknown'), 404, 'not_found');
   });
 

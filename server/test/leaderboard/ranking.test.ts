@@ -32,16 +32,16 @@ afterAll(() => {
 
 describe.each(['weekly', 'alltime'])('the %s board', (period) => {
   it('ranks ties 1, 1, 3, ordered by whose last THING came first', async () => {
-    const later = await createScoredCreator([MONDAY, WEDNESDAY]);
-    const earlier = await createScoredCreator([TUESDAY, TUESDAY]);
-    const third = await createScoredCreator([MONDAY]);
+    const laterCreator = await createScoredCreator([MONDAY, WEDNESDAY]);
+    const earlierCreator = await createScoredCreator([TUESDAY, TUESDAY]);
+    const thirdCreator = await createScoredCreator([MONDAY]);
 
-    const { items } = await getRecomputedLeaderboard(third, period);
+    const { items } = await getRecomputedLeaderboard(thirdCreator, period);
 
     expect(items).toMatchObject([
-      { rank: 1, score: 2, user: { id: earlier.id } },
-      { rank: 1, score: 2, user: { id: later.id } },
-      { rank: 3, score: 1, user: { id: third.id } },
+      { rank: 1, score: 2, user: { id: earlierCreator.id } },
+      { rank: 1, score: 2, user: { id: laterCreator.id } },
+      { rank: 3, score: 1, user: { id: thirdCreator.id } },
     ]);
   });
 
@@ -61,24 +61,24 @@ describe.each(['weekly', 'alltime'])('the %s board', (period) => {
     ['a hidden look', (creator) => hideLook(creator.look.id)],
     ['a suspended creator', (creator) => setUserStatus(creator, 'suspended')],
   ])('stops counting %s', async (_description, removeScore) => {
-    const leader = await createScoredCreator([MONDAY, MONDAY]);
-    const second = await createScoredCreator([MONDAY]);
+    const firstCreator = await createScoredCreator([MONDAY, MONDAY]);
+    const secondCreator = await createScoredCreator([MONDAY]);
     await recomputeScores(context);
 
-    await removeScore(leader);
+    await removeScore(firstCreator);
 
-    const { items } = await getRecomputedLeaderboard(second, period);
-    expect(items).toMatchObject([{ rank: 1, user: { id: second.id } }]);
+    const { items } = await getRecomputedLeaderboard(secondCreator, period);
+    expect(items).toMatchObject([{ rank: 1, user: { id: secondCreator.id } }]);
   });
 
   it("omits a blocked user's row without changing other ranks", async () => {
-    const leader = await createScoredCreator([MONDAY, MONDAY]);
-    const second = await createScoredCreator([MONDAY]);
-    await insertBlock(leader, second);
+    const firstCreator = await createScoredCreator([MONDAY, MONDAY]);
+    const secondCreator = await createScoredCreator([MONDAY]);
+    await insertBlock(firstCreator, secondCreator);
 
-    const { items } = await getRecomputedLeaderboard(second, period);
+    const { items } = await getRecomputedLeaderboard(secondCreator, period);
 
-    expect(items).toMatchObject([{ rank: 2, user: { id: second.id } }]);
+    expect(items).toMatchObject([{ rank: 2, user: { id: secondCreator.id } }]);
   });
 });
 

@@ -91,7 +91,7 @@ describe('POST /looks', () => {
 });
 
 describe('limit of 20 looks per day', () => {
-  it('holds under concurrent requests', async () => {
+  it('is enforced under concurrent requests', async () => {
     const creator = await createTestUser();
     await insertLookRows(creator, 17);
     const requests = await Promise.all(Array.from({ length: 8 }, () => buildLookRequest(creator)));

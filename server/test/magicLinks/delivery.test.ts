@@ -75,7 +75,7 @@ describe('POST /auth/magic', () => {
 
   it('refuses a fourth e-mail to one address', async () => {
     const email = generateEmail();
-    for (let count = 0; count < 3; count++) await requestMagicEmail(email);
+    for (let index = 0; index < 3; index++) await requestMagicEmail(email);
 
     const response = await postMagicRequest(email.toUpperCase());
 

@@ -55,14 +55,14 @@ describe('GET /auth/magic/link', () => {
     expect((await openLink(link)).text).toContain('This link was already used');
   });
 
-  it('shows a page for a link that lost its token', async () => {
+  it('shows a page for a link without a token', async () => {
     const { link } = await requestMagicEmail();
     link.search = '';
 
     expect((await openLink(link)).text).toContain('This link doesn&#x27;t work');
   });
 
-  it('keeps markup in a token as text', async () => {
+  it('renders no markup from a token', async () => {
     const { link } = await requestMagicEmail();
     link.searchParams.set('token', '"><b>bold</b>');
 

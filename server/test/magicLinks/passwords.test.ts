@@ -107,7 +107,7 @@ describe('PUT /me/password', () => {
   it.each([
     [14, 200],
     [16, 403],
-  ])('answers a proof that is %i minutes old with %i', async (ageMinutes, expectedStatus) => {
+  ])('responds to a proof that is %i minutes old with %i', async (ageMinutes, expectedStatus) => {
     const user = await createTestUser();
     const { token } = await createSession(db, user.id, subMinutes(new Date(), ageMinutes));
 

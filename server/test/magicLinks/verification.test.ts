@@ -61,11 +61,11 @@ describe('verifying a link', () => {
   });
 
   it('creates one account when two links for a new address are used at once', async () => {
-    const first = await requestMagicEmail();
-    const second = await requestMagicEmail(first.email);
+    const firstEmail = await requestMagicEmail();
+    const secondEmail = await requestMagicEmail(firstEmail.email);
 
     const responses = await Promise.all(
-      [first, second].map(({ token }) => verifyProof({ token }).expect(200)),
+      [firstEmail, secondEmail].map(({ token }) => verifyProof({ token }).expect(200)),
     );
 
     expect(new Set(responses.map(({ body }) => body.user.id)).size).toBe(1);
@@ -113,7 +113,7 @@ describe('verifying a link', () => {
 });
 
 describe('verifying a code', () => {
-  it('accepts the address and the code as people type them', async () => {
+  it('ignores case and whitespace in the address and the code', async () => {
     const { email, code } = await requestMagicEmail();
 
     const response = await verifyProof({

@@ -51,7 +51,7 @@ describe('the SMTP mailer', () => {
     expect((await verifyProof({ token })).body.user.email).toBe(email);
   });
 
-  it('answers 503 and keeps no token when the SMTP server is unreachable', async () => {
+  it('responds with 503 and keeps no token when the SMTP server is unreachable', async () => {
     const { inbox, requestOverSmtp } = await startMailServers();
     const email = generateEmail();
     await inbox.stop();
@@ -65,7 +65,7 @@ describe('the SMTP mailer', () => {
       onRcptTo: (_address, _session, callback) => callback(new Error('Mailbox unavailable')),
     });
     const email = generateEmail();
-    for (let count = 0; count < 3; count++) await requestOverSmtp(email).expect(503);
+    for (let index = 0; index < 3; index++) await requestOverSmtp(email).expect(503);
 
     await requestMagicEmail(email);
 

@@ -36,7 +36,7 @@ describe('GET /media/:fileName', () => {
     expectError(await api.get(clip.url).set('Range', 'bytes=99999999-'), 416, 'invalid_input');
   });
 
-  it('answers 404 for an unknown name', async () => {
+  it('responds with 404 for an unknown name', async () => {
     expectError(await api.get('/media/unknown.webp'), 404, 'not_found');
   });
 

@@ -7,7 +7,7 @@ import { createImage } from '../support/mediaFixtures.js';
 import { createTestLook } from '../support/looks.js';
 import { createTestUser } from '../support/users.js';
 
-const COLOUR_TOLERANCE = 6;
+const COLOR_TOLERANCE = 6;
 
 let user;
 
@@ -23,7 +23,7 @@ async function uploadAndDownload(image, kind = 'photo') {
 async function expectFirstPixel(image, expectedChannels: number[]) {
   const pixels = await image.raw().toBuffer();
   const differences = expectedChannels.map((expected, index) => Math.abs(pixels[index] - expected));
-  expect(Math.max(...differences)).toBeLessThanOrEqual(COLOUR_TOLERANCE);
+  expect(Math.max(...differences)).toBeLessThanOrEqual(COLOR_TOLERANCE);
 }
 
 describe('photo conversion', () => {
@@ -92,7 +92,7 @@ describe('photo conversion', () => {
 });
 
 describe('photo refusals', () => {
-  it('refuses SVG by name', async () => {
+  it('refuses SVG and names the format in the error', async () => {
     const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="10" height="10"/>');
 
     const response = await uploadFile(user, 'photo', svg);
@@ -101,7 +101,7 @@ describe('photo refusals', () => {
     expect(response.body.error.message).toContain('received svg');
   });
 
-  it('judges a file by its content, not by its name or declared type', async () => {
+  it('detects the format from the content, not from the file name or Content-Type', async () => {
     const response = await user.api
       .post('/media')
       .field('kind', 'photo')

@@ -53,7 +53,7 @@ describe('voice clips', () => {
     expectError(await uploadClip(await createVoiceClip(0.7)), 400, 'voice_too_short');
   });
 
-  it('refuses another container by name', async () => {
+  it('refuses another container and names it in the error', async () => {
     const response = await uploadClip(await createVoiceClip(2, { format: new AdtsOutputFormat() }));
 
     expectError(response, 415, 'voice_unsupported');

@@ -15,12 +15,12 @@ describe('POST /conversations', () => {
   it('gives two users who open it at once the same conversation', async () => {
     const [mia, lena] = await createTestUsers(2);
 
-    const [first, second] = await Promise.all([
+    const [firstThread, secondThread] = await Promise.all([
       createTestConversation({ sender: mia, recipient: lena }),
       createTestConversation({ sender: lena, recipient: mia }),
     ]);
 
-    expect(first.conversationId).toBe(second.conversationId);
+    expect(firstThread.conversationId).toBe(secondThread.conversationId);
   });
 
   it('refuses a conversation with oneself', async () => {
@@ -31,7 +31,7 @@ describe('POST /conversations', () => {
     expectFieldError(response, 'userId');
   });
 
-  it('answers 404 for an unknown user', async () => {
+  it('responds with 404 for an unknown user', async () => {
     const user = await createTestUser();
 
     const response = await user.api.post('/conversations').send({ userId: randomUUID() });
@@ -63,19 +63,22 @@ describe('GET /conversations', () => {
   });
 
   it('pages by the most recent message', async () => {
-    const { recipient, ...first } = await createTestConversation();
-    const second = await createTestConversation({ recipient });
-    await sendTestMessage(first.sender, first.conversationId);
-    await sendTestMessage(second.sender, second.conversationId);
-    await sendTestMessage(recipient, first.conversationId);
+    const { recipient, ...firstThread } = await createTestConversation();
+    const secondThread = await createTestConversation({ recipient });
+    await sendTestMessage(firstThread.sender, firstThread.conversationId);
+    await sendTestMessage(secondThread.sender, secondThread.conversationId);
+    await sendTestMessage(recipient, firstThread.conversationId);
 
     const { body: firstPage } = await recipient.api.get('/conversations').query({ limit: 1 });
     const { body: secondPage } = await recipient.api
       .get('/conversations')
       .query({ limit: 1, cursor: firstPage.nextCursor });
 
-    expect(firstPage.items).toMatchObject([{ id: first.conversationId }]);
-    expect(secondPage).toMatchObject({ items: [{ id: second.conversationId }], nextCursor: null });
+    expect(firstPage.items).toMatchObject([{ id: firstThread.conversationId }]);
+    expect(secondPage).toMatchObject({
+      items: [{ id: secondThread.conversationId }],
+      nextCursor: null,
+    });
   });
 
   it('stops counting unread messages at 100', async () => {

@@ -41,8 +41,8 @@ it('leaves messages after lastMessageId unread', async () => {
 
 it('refuses a lastMessageId from another conversation', async () => {
   const { sender, conversationId } = await createTestConversation();
-  const other = await createTestConversation({ sender });
-  const otherMessage = await sendTestMessage(sender, other.conversationId);
+  const otherThread = await createTestConversation({ sender });
+  const otherMessage = await sendTestMessage(sender, otherThread.conversationId);
 
   expectError(await postRead(sender, conversationId, otherMessage.id), 404, 'not_found');
 });

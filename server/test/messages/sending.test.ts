@@ -81,7 +81,7 @@ describe('a repeated id', () => {
     expect(listPushPayloads(recipient)).toHaveLength(1);
   });
 
-  it('answers another user with 409', async () => {
+  it('responds to another user with 409', async () => {
     const { sender, recipient, conversationId } = await createTestConversation();
     const { id } = await sendTestMessage(sender, conversationId);
 

@@ -76,7 +76,7 @@ describe('the copy of a reported look', () => {
 });
 
 describe.each(['comment', 'message'])('the copy of a reported %s', (targetType) => {
-  it('holds its text', async () => {
+  it('contains its text', async () => {
     const { target } = await createReported(targetType);
 
     const { preview } = await findReportGroup(moderator, target);
@@ -84,7 +84,7 @@ describe.each(['comment', 'message'])('the copy of a reported %s', (targetType) 
     expect(preview).toEqual({ kind: 'text', body: 'Buy followers' });
   });
 
-  it('holds audio that a moderator can download', async () => {
+  it('contains audio that a moderator can download', async () => {
     const { target } = await createReported(targetType, 'voice');
 
     const { preview } = await findReportGroup(moderator, target);

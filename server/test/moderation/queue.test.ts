@@ -2,13 +2,13 @@ import { beforeEach, expect, it } from 'vitest';
 import {
   createReportable,
   createReported,
-  createTestModerator,
   findReportGroup,
   postAction,
   postReport,
   reportByNewUsers,
 } from '../support/safety.js';
 import { db } from '../support/server.js';
+import { createTestModerator } from '../support/users.js';
 
 const moderator = await createTestModerator();
 
@@ -36,23 +36,23 @@ it('counts all reports of a target by reason, and lists the newest 20', async ()
 });
 
 it('pages through targets by their latest report', async () => {
-  const first = await createReported('user');
-  const second = await createReported('user');
-  const third = await createReported('user');
-  await reportByNewUsers(first.target, 2);
+  const firstGroup = await createReported('user');
+  const secondGroup = await createReported('user');
+  const thirdGroup = await createReported('user');
+  await reportByNewUsers(firstGroup.target, 2);
 
   const firstPage = await getQueuePage({ limit: 2 });
   const lastPage = await getQueuePage({ limit: 2, cursor: firstPage.cursor });
 
-  expect(firstPage.targetIds).toEqual([first.author.id, third.author.id]);
-  expect(lastPage).toEqual({ targetIds: [second.author.id], cursor: null });
+  expect(firstPage.targetIds).toEqual([firstGroup.author.id, thirdGroup.author.id]);
+  expect(lastPage).toEqual({ targetIds: [secondGroup.author.id], cursor: null });
 });
 
 it('counts the targets that have open reports', async () => {
-  const open = await createReported('user');
-  const resolved = await createReported('user');
-  await reportByNewUsers(open.target, 2);
-  await postAction(moderator, resolved.target, 'dismiss').expect(204);
+  const openGroup = await createReported('user');
+  const resolvedGroup = await createReported('user');
+  await reportByNewUsers(openGroup.target, 2);
+  await postAction(moderator, resolvedGroup.target, 'dismiss').expect(204);
 
   const response = await moderator.api.get('/moderation/summary').expect(200);
 

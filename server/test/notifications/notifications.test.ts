@@ -25,7 +25,7 @@ async function sendEveryKind(actor, recipient) {
 }
 
 describe('notifications', () => {
-  it("delivers a message notification to the recipient's open app", async () => {
+  it('delivers a message notification to the recipient only', async () => {
     const { sender, recipient, conversationId } = await createTestConversation();
     const event = waitForEvent(await connectSocket(recipient), 'notification:new');
 

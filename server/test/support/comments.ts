@@ -11,14 +11,14 @@ export async function createCommentThread() {
 }
 
 /** Returns the pending request, so that a test can expect a refusal. */
-export function sendComment(author: TestUser, lookId: string, fields = {}) {
+export function postComment(author: TestUser, lookId: string, fields = {}) {
   return author.api
     .post(`/looks/${lookId}/comments`)
     .send({ id: randomUUID(), kind: 'text', body: 'Great coat', ...fields });
 }
 
 export async function createTestComment(author: TestUser, lookId: string, fields = {}) {
-  const response = await sendComment(author, lookId, fields).expect(201);
+  const response = await postComment(author, lookId, fields).expect(201);
   return response.body;
 }
 

@@ -3,10 +3,10 @@ import { expectError } from '../support/assertions.js';
 import { createTestLook, hideLook } from '../support/looks.js';
 import { createTestUser, createTestUsers } from '../support/users.js';
 
-let creator, shopper, look, tag;
+let creator, viewer, look, tag;
 
 beforeEach(async () => {
-  [creator, shopper] = await createTestUsers(2);
+  [creator, viewer] = await createTestUsers(2);
   look = await createTestLook(creator);
   [tag] = look.photos[0].tags;
 });
@@ -22,15 +22,15 @@ async function getTagStats() {
 
 describe('tag statistics', () => {
   it('counts link opens and code copies separately', async () => {
-    await recordEvent(shopper, 'open_link').expect(204);
-    await recordEvent(shopper, 'copy_code').expect(204);
+    await recordEvent(viewer, 'open_link').expect(204);
+    await recordEvent(viewer, 'copy_code').expect(204);
     await recordEvent(await createTestUser(), 'open_link').expect(204);
 
     expect(await getTagStats()).toEqual([{ tagId: tag.id, openCount: 2, copyCount: 1 }]);
   });
 
-  it('counts each person once', async () => {
-    await Promise.all([1, 2, 3].map(() => recordEvent(shopper, 'open_link').expect(204)));
+  it('counts each user once', async () => {
+    await Promise.all([1, 2, 3].map(() => recordEvent(viewer, 'open_link').expect(204)));
 
     expect(await getTagStats()).toMatchObject([{ openCount: 1 }]);
   });
@@ -42,7 +42,7 @@ describe('tag statistics', () => {
   });
 
   it('survives an edit that keeps the tag', async () => {
-    await recordEvent(shopper, 'copy_code').expect(204);
+    await recordEvent(viewer, 'copy_code').expect(204);
 
     await creator.api
       .patch(`/looks/${look.id}`)
@@ -53,12 +53,12 @@ describe('tag statistics', () => {
   });
 
   it('is refused to anyone but the creator', async () => {
-    expectError(await shopper.api.get(`/looks/${look.id}/tag-stats`), 403, 'forbidden');
+    expectError(await viewer.api.get(`/looks/${look.id}/tag-stats`), 403, 'forbidden');
   });
 
   it('refuses an event on a look that the viewer may not see', async () => {
     await hideLook(look.id);
 
-    expectError(await recordEvent(shopper, 'open_link'), 404, 'not_found');
+    expectError(await recordEvent(viewer, 'open_link'), 404, 'not_found');
   });
 });

@@ -84,9 +84,9 @@ describe('PUT /me/profile', () => {
 
   it("changes nothing when the avatar is another user's upload", async () => {
     const user = await createTestUser({ displayName: 'Unchanged' });
-    const foreignAvatar = await uploadTestImage(await createTestUser(), 'avatar');
+    const otherUpload = await uploadTestImage(await createTestUser(), 'avatar');
 
-    expectError(await putProfile(user, { avatarMediaId: foreignAvatar.id }), 409, 'media_expired');
+    expectError(await putProfile(user, { avatarMediaId: otherUpload.id }), 409, 'media_expired');
     expect(await getProfile(user, user.id)).toMatchObject({
       displayName: 'Unchanged',
       avatarUrl: null,

@@ -24,7 +24,7 @@ async function listLookIds(viewer, creator, limit = 20) {
 }
 
 describe('GET /users/:id', () => {
-  it('shows a new user with zero figures and no private field', async () => {
+  it('shows a new user with zero counters and no private field', async () => {
     const [viewer, user] = await createTestUsers(2);
 
     expect(await getProfile(viewer, user.id)).toEqual({

@@ -73,7 +73,7 @@ describe('sequence numbers', () => {
     await sendVote(1, 'thing').expect(204);
   });
 
-  it('refuses a refused action again when it is retried', async () => {
+  it('does not record the sequence number of a refused action', async () => {
     const missingLookId = randomUUID();
     await sendVote(1, 'thing', missingLookId).expect(404);
 
