@@ -7,7 +7,7 @@ import { findUserByToken } from './records';
 const JOINABLE_ROOM_KINDS = ['look', 'conversation'] as const;
 
 /** For example `look:${look.id}`. Every socket is in its user's room. */
-type Room = `${'user' | (typeof JOINABLE_ROOM_KINDS)[number]}:${string}`;
+export type Room = `${'user' | (typeof JOINABLE_ROOM_KINDS)[number]}:${string}`;
 
 let io: Server;
 

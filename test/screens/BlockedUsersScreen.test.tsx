@@ -2,37 +2,37 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { addUser } from '../api/records';
 import { failNextRequest } from '../api/requests';
+import { pressButton } from '../support/actions';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 
 async function renderBlockedUser() {
   const blockedUser = addUser({ handle: 'lena', isBlocked: true });
   await renderApp({ user: addUser(), route: { name: 'BlockedUsers' } });
-  const unblockButton = await screen.findByRole('button', { name: 'Unblock @lena' });
-  return { blockedUser, unblockButton };
+  return blockedUser;
 }
 
 it('removes a user from the list after Unblock', async () => {
-  const { unblockButton } = await renderBlockedUser();
+  await renderBlockedUser();
 
-  await userEvent.press(unblockButton);
+  await pressButton('Unblock @lena');
 
   expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();
 });
 
 it('keeps the user and shows the error when Unblock fails', async () => {
-  const { unblockButton } = await renderBlockedUser();
+  await renderBlockedUser();
   failNextRequest('DELETE /users/{id}/block');
 
-  await userEvent.press(unblockButton);
+  await pressButton('Unblock @lena');
 
   expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
   expect(screen.getByText('@lena')).toBeOnTheScreen();
 });
 
 it("opens a blocked user's profile", async () => {
-  const { blockedUser } = await renderBlockedUser();
+  const blockedUser = await renderBlockedUser();
 
-  await userEvent.press(screen.getByText('@lena'));
+  await userEvent.press(await screen.findByText('@lena'));
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'UserProfile',

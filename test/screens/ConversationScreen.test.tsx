@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { queryClient } from '../../src/services/queryClient';
 import type { Message } from '../../src/types/api.generated';
 import { addLook, addUser } from '../api/records';
 import { failNextRequest, failRequests, getRequests, pauseRequests } from '../api/requests';
@@ -9,7 +8,7 @@ import { addConversation, addMessage, conversations, messages } from '../api/rou
 import { isRoomJoined } from '../api/sockets';
 import { fillField, pressButton, pressControl } from '../support/actions';
 import { setAppState } from '../support/mocks/appState';
-import { emitToUser } from '../support/realtime';
+import { emitToUser, waitForIdleNetwork, waitForRoomJoin } from '../support/realtime';
 import { getCurrentRoute, navigateTo, renderApp, setOnline } from '../support/renderApp';
 
 const SEND_ROUTE = 'POST /conversations/{id}/messages';
@@ -24,7 +23,7 @@ async function renderConversation(...receivedMessages: Partial<Message>[]) {
     route: { name: 'Conversation', params: { conversationId: conversation.id } },
   });
   await screen.findByText(receivedMessages.length ? /^Today/ : 'No messages yet');
-  await waitFor(() => expect(isRoomJoined(`conversation:${conversation.id}`)).toBe(true));
+  await waitForRoomJoin(`conversation:${conversation.id}`);
   return { user, conversation };
 }
 
@@ -151,13 +150,13 @@ describe('receiving', () => {
     await setOnline(true);
 
     expect(await screen.findByText('Still there?')).toBeOnTheScreen();
-    await waitFor(() => expect(isRoomJoined(`conversation:${conversation.id}`)).toBe(true));
+    await waitForRoomJoin(`conversation:${conversation.id}`);
   });
 
   it('fetches the messages that it missed in the background', async () => {
     const { conversation } = await renderConversation();
     await setAppState('background');
-    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await waitForIdleNetwork();
     addMessage(conversation, { body: 'Still there?' });
 
     await setAppState('active');

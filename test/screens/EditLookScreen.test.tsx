@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addLook, addUser, looks } from '../api/records';
 import { failNextRequest, getRequests } from '../api/requests';
-import { pressButton } from '../support/actions';
-import { fillFields, waitForOwnLook } from '../support/createLook';
+import { fillField, pressButton } from '../support/actions';
+import { waitForOwnLook } from '../support/createLook';
 import { buildPhoto, buildTag } from '../support/factories';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 
@@ -26,7 +26,7 @@ describe('editing', () => {
   it('shows a saved caption on Look detail', async () => {
     await renderOwnLook('Edit caption and tags');
 
-    await fillFields({ Caption: 'New caption' });
+    await fillField('Caption', 'New caption');
     await pressButton('Save changes');
 
     await waitForOwnLook();
@@ -37,7 +37,7 @@ describe('editing', () => {
     const look = await renderOwnLook('Edit caption and tags');
 
     await pressButton('Edit tag: Cotton trench');
-    await fillFields({ 'Coupon code (optional)': 'autumn-20' });
+    await fillField('Coupon code (optional)', 'autumn-20');
     await pressButton('Done');
     await pressButton('Save changes');
 
@@ -48,7 +48,7 @@ describe('editing', () => {
   it('refuses to save an invalid tag', async () => {
     await renderOwnLook('Edit caption and tags');
     await pressButton('Edit tag: Cotton trench');
-    await fillFields({ 'Product name': ' ' });
+    await fillField('Product name', ' ');
     await pressButton('Close');
 
     await pressButton('Save changes');
@@ -61,7 +61,7 @@ describe('editing', () => {
     await renderOwnLook('Edit caption and tags');
     failNextRequest('PATCH /looks/{id}');
 
-    await fillFields({ Caption: 'New caption' });
+    await fillField('Caption', 'New caption');
     await pressButton('Save changes');
 
     expect(await screen.findByText("Your changes weren't saved")).toBeOnTheScreen();
@@ -70,7 +70,7 @@ describe('editing', () => {
 
   it('discards unsaved changes after a confirmation', async () => {
     await renderOwnLook('Edit caption and tags');
-    await fillFields({ Caption: 'New caption' });
+    await fillField('Caption', 'New caption');
 
     await pressButton('Back');
     await pressButton('Discard changes');

@@ -6,9 +6,11 @@ import { useFeedStore } from '../../src/stores/feedStore';
 import { addLook, addUser, looks, userIdsByToken } from '../api/records';
 import { failNextRequest, failRequests, getRequests, pauseRequests } from '../api/requests';
 import { getApiUrl } from '../api/server';
+import { pressButton } from '../support/actions';
 import { buildPhoto } from '../support/factories';
 import {
   addLooks,
+  EMPTY_FEED_TITLE,
   findLookPhoto,
   getSentVotes,
   LEFT_SWIPE,
@@ -17,15 +19,13 @@ import {
 } from '../support/feed';
 import { renderApp, restartApp, setOnline, terminateApp } from '../support/renderApp';
 
-const END_TITLE = "You've seen everything new";
-
 describe('loading', () => {
   it('loads a newly published look on Refresh', async () => {
     await renderApp({ user: addUser() });
-    await screen.findByText(END_TITLE);
+    await screen.findByText(EMPTY_FEED_TITLE);
     const look = addLook();
 
-    await userEvent.press(screen.getByLabelText('Refresh'));
+    await pressButton('Refresh');
 
     expect(await findLookPhoto(look)).toBeOnTheScreen();
   });
@@ -37,7 +37,7 @@ describe('loading', () => {
     await screen.findByText("This didn't load");
     restoreRoute();
 
-    await userEvent.press(screen.getByLabelText('Retry'));
+    await pressButton('Retry');
 
     expect(await findLookPhoto(look)).toBeOnTheScreen();
   });
@@ -113,9 +113,9 @@ describe('loading', () => {
     await swipeCard(look);
     await screen.findByText(/A vote didn't go through/);
 
-    await userEvent.press(await screen.findByLabelText('Refresh'));
+    await pressButton('Refresh');
 
-    expect(await screen.findByText(END_TITLE)).toBeOnTheScreen();
+    expect(await screen.findByText(EMPTY_FEED_TITLE)).toBeOnTheScreen();
   });
 });
 
@@ -139,7 +139,7 @@ describe('offline', () => {
     await swipeCard(look);
 
     expect(await screen.findByText("You're offline")).toBeOnTheScreen();
-    expect(screen.queryByText(END_TITLE)).not.toBeOnTheScreen();
+    expect(screen.queryByText(EMPTY_FEED_TITLE)).not.toBeOnTheScreen();
   });
 
   it('shows the remaining cached cards after an offline launch', async () => {

@@ -5,6 +5,7 @@ import * as WebBrowser from 'expo-web-browser';
 import type { ProductTag } from '../../src/types/api.generated';
 import { addLook } from '../api/records';
 import { getRequests, pauseRequests } from '../api/requests';
+import { pressButton } from '../support/actions';
 import { buildPhoto, buildTag } from '../support/factories';
 import { findLookPhoto, renderFeed } from '../support/feed';
 
@@ -18,7 +19,7 @@ async function renderLookWithTags(...tagsByPhoto: Partial<ProductTag>[][]) {
 
 async function openProductSheet(tag: Partial<ProductTag>) {
   await renderLookWithTags([tag]);
-  await userEvent.press(await screen.findByLabelText(/^Tag:/));
+  await pressButton(/^Tag:/);
 }
 
 describe('tags on a card', () => {
@@ -34,7 +35,7 @@ describe('tags on a card', () => {
   it('shows only the tags of the current photo', async () => {
     await renderLookWithTags([{ name: 'Trench' }], [{ name: 'Loafers' }]);
 
-    await userEvent.press(screen.getByLabelText('Next photo'));
+    await pressButton('Next photo');
 
     expect(await screen.findByLabelText('Tag: Loafers')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Tag: Trench')).not.toBeOnTheScreen();
@@ -42,7 +43,7 @@ describe('tags on a card', () => {
 
   it('opens a product of another photo from Shop the look', async () => {
     await renderLookWithTags([], [{ name: 'Loafers', couponCode: 'SOLE-5' }]);
-    await userEvent.press(screen.getByLabelText('Shop 1 product'));
+    await pressButton('Shop 1 product');
 
     await userEvent.press(await screen.findByText('Loafers'));
 
@@ -55,7 +56,7 @@ describe('Product sheet', () => {
     pauseRequests('POST /tags/{id}/events');
     await openProductSheet({ couponCode: 'SPRING-10' });
 
-    await userEvent.press(await screen.findByLabelText('Copy code'));
+    await pressButton('Copy code');
 
     expect(Clipboard.setStringAsync).toHaveBeenCalledWith('SPRING-10');
     expect(await screen.findByText('Code copied')).toBeOnTheScreen();
@@ -64,7 +65,7 @@ describe('Product sheet', () => {
   it('opens the link as entered, with only its scheme lower-cased', async () => {
     await openProductSheet({ url: 'Https://Shop.example/Coat?Ref=A' });
 
-    await userEvent.press(await screen.findByLabelText('Shop'));
+    await pressButton('Shop');
 
     expect(WebBrowser.openBrowserAsync).toHaveBeenCalledWith(
       'https://Shop.example/Coat?Ref=A',
@@ -78,7 +79,7 @@ describe('Product sheet', () => {
   ])('logs a %s event for %s', async (kind, label) => {
     await openProductSheet({ couponCode: 'SPRING-10' });
 
-    await userEvent.press(await screen.findByLabelText(label));
+    await pressButton(label);
 
     await waitFor(() =>
       expect(getRequests('POST /tags/{id}/events')).toMatchObject([{ body: { kind } }]),

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
 
@@ -6,8 +6,10 @@ import { useQueueStore } from '../../src/stores/queueStore';
 import { removeUserContent } from '../../src/stores/safety';
 import { addLook } from '../api/records';
 import { getRequests, pauseRequests } from '../api/requests';
+import { pressButton } from '../support/actions';
 import {
   addLooks,
+  EMPTY_FEED_TITLE,
   findLookPhoto,
   getSentVotes,
   LEFT_SWIPE,
@@ -48,7 +50,7 @@ describe('voting', () => {
     const look = addLook();
     await renderFeed(look);
 
-    await userEvent.press(screen.getByLabelText(value.toUpperCase()));
+    await pressButton(value.toUpperCase());
 
     await waitFor(() => expect(getSentVotes()).toEqual([[look.id, value]]));
   });
@@ -92,7 +94,7 @@ describe('voting', () => {
       await swipeCard(look, index % 3 ? RIGHT_SWIPE : LEFT_SWIPE);
     }
 
-    await screen.findByText("You've seen everything new");
+    await screen.findByText(EMPTY_FEED_TITLE);
     await waitFor(() => expect(getSentVotes()).toEqual(expectedVotes));
   }, 120_000);
 
@@ -132,9 +134,9 @@ describe('Undo', () => {
     const look = addLook();
     await renderFeed(look);
     await swipeCard(look);
-    await screen.findByText("You've seen everything new");
+    await screen.findByText(EMPTY_FEED_TITLE);
 
-    await userEvent.press(screen.getByLabelText(/^Undo/));
+    await pressButton(/^Undo/);
 
     expect(await findLookPhoto(look)).toBeOnTheScreen();
     await waitFor(() => expect(getRequests('DELETE /looks/{id}/vote')).toHaveLength(1));
@@ -144,7 +146,7 @@ describe('Undo', () => {
     const look = addLook();
     await renderFeed(look);
     await swipeCard(look, RIGHT_SWIPE);
-    await userEvent.press(await screen.findByLabelText(/^Undo\./));
+    await pressButton(/^Undo\./);
 
     await swipeCard(look, LEFT_SWIPE);
 

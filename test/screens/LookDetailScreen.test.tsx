@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Look } from '../../src/types/api.generated';
 import { addLook, addUser, tagStatsByLookId } from '../api/records';
 import { pauseRequests } from '../api/requests';
+import { pressButton } from '../support/actions';
 import { buildLook, buildPhoto, buildTag } from '../support/factories';
 import {
   addLooks,
@@ -23,7 +24,7 @@ it("adjusts both counts and the creator's score while a changed vote is still qu
   pauseRequests('POST /looks/{id}/vote');
   await renderLookDetail(addLook({ creator, viewerVote: 'thing', thingCount: 4, nothingCount: 1 }));
 
-  await userEvent.press(await screen.findByLabelText('NOTHING, 1 vote'));
+  await pressButton('NOTHING, 1 vote');
 
   expect(screen.getByText('NOTHING 2')).toBeOnTheScreen();
   expect(screen.getByText('THING 3')).toBeOnTheScreen();
@@ -43,10 +44,10 @@ it('changes the vote when the photo is swiped', async () => {
 it('removes the feed card of a look that is voted on', async () => {
   const [firstLook, secondLook] = addLooks(2);
   await renderFeed(firstLook);
-  await userEvent.press(screen.getByLabelText(/^Open look/));
+  await pressButton(/^Open look/);
 
-  await userEvent.press(await screen.findByLabelText('THING, 0 votes'));
-  await userEvent.press(screen.getByLabelText('Back'));
+  await pressButton('THING, 0 votes');
+  await pressButton('Back');
 
   expect(await findLookPhoto(secondLook)).toBeOnTheScreen();
 });
@@ -55,7 +56,7 @@ it('opens from a cached card while offline', async () => {
   await renderFeed(addLook({ thingCount: 7 }));
   await setOnline(false);
 
-  await userEvent.press(screen.getByLabelText(/^Open look/));
+  await pressButton(/^Open look/);
 
   expect(await screen.findByText('THING 7')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { failNextRequest, getRequests } from '../api/requests';
 import { addMagicLink } from '../api/routes/accounts';
 import { findFeedTab, findWelcomeHeading } from '../support/accounts';
 import { pressButton } from '../support/actions';
+import { EMPTY_FEED_TITLE } from '../support/feed';
 import { openDeepLink, setInitialUrl } from '../support/mocks/linking';
 import { getCurrentRoute, renderApp, restartApp } from '../support/renderApp';
 
@@ -34,7 +35,7 @@ describe('while signed out', () => {
 
     await restartApp();
 
-    await screen.findByText("You've seen everything new");
+    await screen.findByText(EMPTY_FEED_TITLE);
     expect(getRequests('POST /auth/magic/preview', 'POST /auth/magic/verify')).toHaveLength(1);
   });
 

@@ -2,14 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TAB_ROLE } from '../../src/components/common/tabRole';
-import { queryClient } from '../../src/services/queryClient';
 import { addLook, addUser } from '../api/records';
 import { addComment, comments } from '../api/routes/comments';
 import { addConversation, addMessage, messages } from '../api/routes/messages';
-import { isRoomJoined } from '../api/sockets';
 import { fillField, pressButton } from '../support/actions';
 import { setAppState } from '../support/mocks/appState';
-import { emitToUser } from '../support/realtime';
+import { emitToUser, waitForIdleNetwork } from '../support/realtime';
 import { navigateTo, renderApp } from '../support/renderApp';
 
 const route = { name: 'Tabs', params: { screen: 'Messages' } } as const;
@@ -74,8 +72,7 @@ it.each([
   addComment(addLook({ creator: user }));
   await renderApp({ user, route });
   await screen.findByRole(TAB_ROLE, { name: 'Messages, 2 unread' });
-  await waitFor(() => expect(isRoomJoined(`user:${user.id}`)).toBe(true));
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitForIdleNetwork();
   messages.clear();
   comments.clear();
 

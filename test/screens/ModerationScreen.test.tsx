@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { TAB_ROLE } from '../../src/components/common/tabRole';
-import { pressButton, pressControl } from '../support/actions';
 import { addUser } from '../api/records';
 import { failNextRequest, getRequests } from '../api/requests';
 import { addReportGroup, reportGroups } from '../api/routes/safety';
+import { pressButton, pressControl } from '../support/actions';
 import { buildPhoto, buildTag } from '../support/factories';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { pressButton } from '../support/actions';
+import { fillField, pressButton } from '../support/actions';
 import {
   addTag,
-  fillFields,
   fireGesture,
   getUploadedUris,
   renderNewLook,
@@ -128,7 +127,7 @@ describe('caption', () => {
   it('accepts 300 family emoji', async () => {
     await renderNewLook('1.jpg');
 
-    await fillFields({ Caption: '👨‍👩‍👧‍👦'.repeat(300) });
+    await fillField('Caption', '👨‍👩‍👧‍👦'.repeat(300));
 
     expect(screen.getByText('300/300')).toBeOnTheScreen();
     expect(getNextButton()).toBeEnabled();
@@ -137,7 +136,7 @@ describe('caption', () => {
   it('refuses 301 characters', async () => {
     await renderNewLook('1.jpg');
 
-    await fillFields({ Caption: 'a'.repeat(301) });
+    await fillField('Caption', 'a'.repeat(301));
 
     expect(screen.getByText('Use 300 characters or fewer')).toBeOnTheScreen();
     expect(getNextButton()).toBeDisabled();
@@ -147,10 +146,10 @@ describe('caption', () => {
 describe('draft', () => {
   it('survives a restart, with a tag whose form was still open', async () => {
     await renderNewLook('1.jpg');
-    await fillFields({ Caption: 'Cargos three ways' });
+    await fillField('Caption', 'Cargos three ways');
     await pressButton('Next: tag products');
     await pressButton('Tag a product');
-    await fillFields({ 'Product name': 'Knot tee' });
+    await fillField('Product name', 'Knot tee');
 
     await restartApp({ route: { name: 'NewLook' } });
 
@@ -161,7 +160,7 @@ describe('draft', () => {
 
   it('is deleted with its files on Discard', async () => {
     await renderNewLook('1.jpg', '2.jpg');
-    await fillFields({ Caption: 'Cargos three ways' });
+    await fillField('Caption', 'Cargos three ways');
 
     await pressButton('Discard draft');
     await pressButton('Discard');

@@ -1,11 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { queryClient } from '../../src/services/queryClient';
 import { addLook, addUser } from '../api/records';
 import { getRequests } from '../api/requests';
 import { addComment } from '../api/routes/comments';
 import { pressButton } from '../support/actions';
 import { sendComment } from '../support/comments';
+import { waitForIdleNetwork } from '../support/realtime';
 import { renderApp, restartApp } from '../support/renderApp';
 
 async function renderReceivedComment() {
@@ -17,7 +17,7 @@ async function renderReceivedComment() {
 
 async function waitUntilMarkedRead() {
   await waitFor(() => expect(getRequests('POST /me/received-comments/read')).not.toEqual([]));
-  await waitFor(() => expect(queryClient.isMutating() + queryClient.isFetching()).toBe(0));
+  await waitForIdleNetwork();
 }
 
 it('marks the listed comments as read', async () => {
@@ -42,7 +42,7 @@ it('keeps the unread dots after a reply', async () => {
   await waitFor(() =>
     expect(getRequests('GET /me/received-comments').length).toBeGreaterThan(requestCount),
   );
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitForIdleNetwork();
   await pressButton('Close');
 
   expect(await screen.findByLabelText('Unread')).toBeOnTheScreen();

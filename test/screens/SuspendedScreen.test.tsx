@@ -1,13 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { TAB_ROLE } from '../../src/components/common/tabRole';
 import { addUser, users } from '../api/records';
 import { addMagicLink } from '../api/routes/accounts';
-import { disconnectUser, isRoomJoined } from '../api/sockets';
+import { disconnectUser } from '../api/sockets';
 import { findFeedTab, findWelcomeHeading, submitCredentials } from '../support/accounts';
 import { pressButton } from '../support/actions';
 import { setAppState } from '../support/mocks/appState';
 import { openDeepLink } from '../support/mocks/linking';
+import { waitForRoomJoin } from '../support/realtime';
 import { renderApp } from '../support/renderApp';
 
 function findNotice() {
@@ -38,7 +39,7 @@ it.each(['Settings', 'CommunityRules'] as const)(
   async (name) => {
     const user = addUser();
     await renderApp({ user, route: { name } });
-    await waitFor(() => expect(isRoomJoined(`user:${user.id}`)).toBe(true));
+    await waitForRoomJoin(`user:${user.id}`);
 
     user.status = 'suspended';
     disconnectUser(user.id);

@@ -6,8 +6,9 @@ import { failNextRequest, pauseRequests } from '../api/requests';
 import { comments } from '../api/routes/comments';
 import { addConversation, conversations, messages } from '../api/routes/messages';
 import { fillField, pressButton } from '../support/actions';
-import { recordClip, renderCommentsSheet, sendComment } from '../support/comments';
+import { renderCommentsSheet, sendComment } from '../support/comments';
 import { storedFiles } from '../support/deviceServices';
+import { recordClip } from '../support/recording';
 import { navigateTo, renderApp, restartApp } from '../support/renderApp';
 
 const COMMENT_ROUTE = 'POST /looks/{id}/comments';

@@ -10,7 +10,13 @@ import { startSession } from '../../src/stores/sessionStore';
 import { addLook, addSession, addUser, looks, media, users } from '../api/records';
 import { failNextRequest, failRequests, getRequests, pauseRequests } from '../api/requests';
 import { pressButton } from '../support/actions';
-import { addTag, getUploadedUris, renderTagging, waitForOwnLook } from '../support/createLook';
+import {
+  addTag,
+  DRAFT_PHOTO,
+  getUploadedUris,
+  renderTagging,
+  waitForOwnLook,
+} from '../support/createLook';
 import { storedFiles } from '../support/deviceServices';
 import { buildPhoto } from '../support/factories';
 import { getCurrentRoute, navigateTo, restartApp, setOnline } from '../support/renderApp';
@@ -216,8 +222,6 @@ describe('after a publish request with no response', () => {
 });
 
 describe('when the first request completes after the check', () => {
-  const ADDED_PHOTO = { uri: '3.jpg', width: 1200, height: 1600 };
-
   beforeEach(async () => {
     await renderTagging(['1.jpg', '2.jpg']);
     failNextRequest('POST /looks', 'connection_dropped');
@@ -244,7 +248,7 @@ describe('when the first request completes after the check', () => {
 
   it.each([
     ['removed', () => removeDraftPhoto(useLookDraftStore.getState().photos[0]), ['2.jpg']],
-    ['added', () => addDraftPhoto(ADDED_PHOTO), ['1.jpg', '2.jpg', '3.jpg']],
+    ['added', () => addDraftPhoto(DRAFT_PHOTO), ['1.jpg', '2.jpg', DRAFT_PHOTO.uri]],
     ['moved', () => moveDraftPhoto(1, 0), ['2.jpg', '1.jpg']],
   ])('replaces the look after a photo was %s', async (_description, editPhotos, expectedUris) => {
     await act(async () => editPhotos());

@@ -7,6 +7,7 @@ import { blockUser, reportTarget } from '../../src/stores/safety';
 import type { Look } from '../../src/types/api.generated';
 import { addUser } from '../api/records';
 import { buildLook } from '../support/factories';
+import { EMPTY_FEED_TITLE } from '../support/feed';
 import { renderApp } from '../support/renderApp';
 
 it.each([
@@ -15,7 +16,7 @@ it.each([
 ])('discards a feed page that was in flight during a %s', async (_name, removeLook) => {
   const look = buildLook({ creator: addUser() });
   await renderApp({ user: addUser() });
-  await screen.findByText("You've seen everything new");
+  await screen.findByText(EMPTY_FEED_TITLE);
   let resolvePage: (looks: Look[]) => void;
   jest
     .spyOn(feedApi, 'getFeedPage')

@@ -7,6 +7,8 @@ import { fillField, pressButton } from './actions';
 import { setPickedPhotos } from './mocks/expoImagePicker';
 import { renderApp } from './renderApp';
 
+export const DRAFT_PHOTO = { uri: 'draft.jpg', width: 1200, height: 1600 };
+
 export async function fillFields(textByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textByLabel)) {
     await fillField(label, text);

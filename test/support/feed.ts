@@ -7,6 +7,7 @@ import { addLook, addUser } from '../api/records';
 import { getRequests } from '../api/requests';
 import { renderApp } from './renderApp';
 
+export const EMPTY_FEED_TITLE = "You've seen everything new";
 export const RIGHT_SWIPE = { translationX: 200 };
 export const LEFT_SWIPE = { translationX: -200 };
 

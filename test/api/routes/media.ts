@@ -5,8 +5,8 @@ import { createTable } from '../table';
 import type { RouteHandlers } from '../types';
 
 // Uploads are not decoded, so every image and every voice clip has the same measurements.
-export const IMAGE_MEASUREMENTS = { width: 1080, height: 1440, durationSec: null };
-export const VOICE_MEASUREMENTS = { width: null, height: null, durationSec: 5 };
+const IMAGE_MEASUREMENTS = { width: 1080, height: 1440, durationSec: null };
+const VOICE_MEASUREMENTS = { width: null, height: null, durationSec: 5 };
 
 const contentsByFileName = createTable<string>();
 

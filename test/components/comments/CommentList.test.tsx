@@ -6,16 +6,17 @@ import { queryKeys } from '../../../src/services/queryKeys';
 import { addLook, addUser, looks } from '../../api/records';
 import { getRequests, pauseRequests } from '../../api/requests';
 import { addComment, comments } from '../../api/routes/comments';
-import { disconnectUser, emitToRoom, isRoomJoined } from '../../api/sockets';
+import { disconnectUser, emitToRoom } from '../../api/sockets';
 import { pressButton } from '../../support/actions';
 import { renderCommentsSheet, sendComment, typeComment } from '../../support/comments';
+import { waitForRoomJoin } from '../../support/realtime';
 import { getCurrentRoute, renderApp } from '../../support/renderApp';
 
 async function renderLiveComments() {
   const look = addLook();
   await renderCommentsSheet();
   await screen.findByText('No comments yet');
-  await waitFor(() => expect(isRoomJoined(`look:${look.id}`)).toBe(true));
+  await waitForRoomJoin(`look:${look.id}`);
   return look;
 }
 

@@ -4,14 +4,9 @@ import { addLook } from '../../api/records';
 import { failNextRequest, getRequests, pauseRequests } from '../../api/requests';
 import { comments } from '../../api/routes/comments';
 import { pressButton } from '../../support/actions';
-import {
-  recordClip,
-  renderCommentsSheet,
-  sendComment,
-  typeComment,
-  waitForPlayer,
-} from '../../support/comments';
+import { renderCommentsSheet, sendComment, typeComment } from '../../support/comments';
 import { storedFiles } from '../../support/deviceServices';
+import { recordClip, waitForPlayer } from '../../support/recording';
 import { restartApp, setOnline } from '../../support/renderApp';
 
 const POST_ROUTE = 'POST /looks/{id}/comments';

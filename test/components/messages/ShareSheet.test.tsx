@@ -1,12 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { queryClient } from '../../../src/services/queryClient';
 import { addLook, addUser } from '../../api/records';
 import { failNextRequest, getRequests } from '../../api/requests';
 import { addConversation, addMessage, messages } from '../../api/routes/messages';
 import { fillField, pressButton } from '../../support/actions';
 import { DEVICE_TOKEN, mockDeviceNotifications } from '../../support/deviceServices';
-import { emitToUser } from '../../support/realtime';
+import { emitToUser, waitForIdleNetwork } from '../../support/realtime';
 import { renderApp } from '../../support/renderApp';
 
 async function openShareSheet() {
@@ -52,7 +51,7 @@ it('keeps the recent conversations in place when the inbox changes', async () =>
 
   await emitToUser(user, 'message:new', addMessage(addConversation(user)));
 
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitForIdleNetwork();
   expect(screen.getAllByRole('button', { name: /^Send to/ })).toHaveLength(1);
 });
 

@@ -1,17 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressControl } from '../../support/actions';
 import { addLook, addUser, looks } from '../../api/records';
 import { failNextRequest, getRequests, pauseRequests } from '../../api/requests';
-import { emitToRoom, isRoomJoined } from '../../api/sockets';
-import { getCurrentRoute, navigateTo, renderApp, setOnline } from '../../support/renderApp';
+import { fillField, pressButton, pressControl } from '../../support/actions';
+import { renderFeed } from '../../support/feed';
+import { emitToUser } from '../../support/realtime';
+import { getCurrentRoute, navigateTo, setOnline } from '../../support/renderApp';
 
-async function renderFeed() {
+async function renderTwoCards() {
   const user = addUser();
   const look = addLook({ creator: addUser({ handle: 'lena' }), caption: 'By Lena' });
   addLook({ caption: 'By another creator' });
-  await renderApp({ user });
-  await screen.findByText('By Lena');
+  await renderFeed(look, user);
   return { user, look };
 }
 
@@ -27,7 +27,7 @@ async function expectCardRemoved() {
 
 describe('reporting a look', () => {
   it('sends the reason and the note', async () => {
-    const { look } = await renderFeed();
+    const { look } = await renderTwoCards();
     await chooseMenuItem('Report look');
     await pressControl('radio', 'Scam link');
     await fillField('Note (optional)', ' Fake shop ');
@@ -42,7 +42,7 @@ describe('reporting a look', () => {
   });
 
   it('requires a reason', async () => {
-    await renderFeed();
+    await renderTwoCards();
     await chooseMenuItem('Report look');
 
     await pressButton('Send report');
@@ -52,7 +52,7 @@ describe('reporting a look', () => {
   });
 
   it('names the hourly limit', async () => {
-    await renderFeed();
+    await renderTwoCards();
     failNextRequest('POST /reports', { status: 429, code: 'report_limit_reached' });
     await chooseMenuItem('Report look');
     await pressControl('radio', 'Spam');
@@ -63,7 +63,7 @@ describe('reporting a look', () => {
   });
 
   it('keeps the note when the sheet is closed', async () => {
-    await renderFeed();
+    await renderTwoCards();
     await chooseMenuItem('Report look');
     await fillField('Note (optional)', 'Fake shop');
 
@@ -76,7 +76,7 @@ describe('reporting a look', () => {
 
 describe('blocking a creator', () => {
   it('removes their cards without waiting for the feed', async () => {
-    await renderFeed();
+    await renderTwoCards();
     await chooseMenuItem('Block @lena');
     pauseRequests('GET /feed');
 
@@ -86,7 +86,7 @@ describe('blocking a creator', () => {
   });
 
   it('also reports the look when that is selected', async () => {
-    const { look } = await renderFeed();
+    const { look } = await renderTwoCards();
     await chooseMenuItem('Block @lena');
     await pressControl('checkbox', 'Also report this look');
     await pressControl('radio', 'Nudity');
@@ -101,7 +101,7 @@ describe('blocking a creator', () => {
   });
 
   it('leaves Look detail and keeps no cached copy of the look', async () => {
-    const { look } = await renderFeed();
+    const { look } = await renderTwoCards();
     const route = { name: 'LookDetail', params: { lookId: look.id } } as const;
     await navigateTo(route);
     await chooseMenuItem('Block @lena');
@@ -115,7 +115,7 @@ describe('blocking a creator', () => {
   });
 
   it('needs a connection', async () => {
-    await renderFeed();
+    await renderTwoCards();
     await chooseMenuItem('Block @lena');
     await setOnline(false);
 
@@ -126,11 +126,10 @@ describe('blocking a creator', () => {
 });
 
 it('removes the cards of a creator who blocks the viewer', async () => {
-  const { user, look } = await renderFeed();
-  await waitFor(() => expect(isRoomJoined(`user:${user.id}`)).toBe(true));
+  const { user, look } = await renderTwoCards();
   looks.delete(look.id);
 
-  emitToRoom(`user:${user.id}`, 'user:unavailable', { userId: look.creator.id });
+  await emitToUser(user, 'user:unavailable', { userId: look.creator.id });
 
   await expectCardRemoved();
 });

@@ -2,11 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addLook } from '../../api/records';
 import { addVoiceComment } from '../../api/routes/comments';
-import { emitToRoom, isRoomJoined } from '../../api/sockets';
+import { emitToRoom } from '../../api/sockets';
 import { pressButton } from '../../support/actions';
-import { recordClip, renderCommentsSheet } from '../../support/comments';
+import { renderCommentsSheet } from '../../support/comments';
 import { setAppState } from '../../support/mocks/appState';
 import { mockAudio } from '../../support/mocks/expoAudio';
+import { waitForRoomJoin } from '../../support/realtime';
+import { recordClip } from '../../support/recording';
 import { navigateTo } from '../../support/renderApp';
 
 /** The newest clip lasts 0:10, and each older one a second more. */
@@ -53,7 +55,7 @@ describe('VoicePlayer', () => {
   it('keeps the progress with its clip when another clip takes its index in the list', async () => {
     const look = await renderClips(1);
     await (await playClip('0:10')).advanceTo(4);
-    await waitFor(() => expect(isRoomJoined(`look:${look.id}`)).toBe(true));
+    await waitForRoomJoin(`look:${look.id}`);
 
     emitToRoom(`look:${look.id}`, 'comment:new', addVoiceComment(look, { durationSec: 30 }));
 
@@ -125,7 +127,7 @@ describe('VoicePlayer', () => {
     const comment = addVoiceComment(look);
     await renderCommentsSheet();
     const player = await playClip('0:14');
-    await waitFor(() => expect(isRoomJoined(`look:${look.id}`)).toBe(true));
+    await waitForRoomJoin(`look:${look.id}`);
 
     emitToRoom(`look:${look.id}`, 'comment:deleted', { lookId: look.id, commentId: comment.id });
 

@@ -4,17 +4,17 @@ import { Linking } from 'react-native';
 
 import { addLook } from '../../api/records';
 import { pressButton } from '../../support/actions';
+import { renderCommentsSheet } from '../../support/comments';
+import { storedFiles } from '../../support/deviceServices';
+import { setAppState } from '../../support/mocks/appState';
+import { mockAudio } from '../../support/mocks/expoAudio';
 import {
   advanceRecording,
   pressMicrophone,
   recordClip,
   releaseMicrophone,
-  renderCommentsSheet,
   waitForPlayer,
-} from '../../support/comments';
-import { storedFiles } from '../../support/deviceServices';
-import { setAppState } from '../../support/mocks/appState';
-import { mockAudio } from '../../support/mocks/expoAudio';
+} from '../../support/recording';
 
 const TAP_DURATION_MS = 80;
 

@@ -1,6 +1,6 @@
 import { Dimensions, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-export const WINDOW_SIZE = { width: 390, height: 844 };
+const WINDOW_SIZE = { width: 390, height: 844 };
 
 const WINDOW_LAYOUT = { x: 0, y: 0, ...WINDOW_SIZE };
 const LIST_ITEM_HEIGHT = 80;
