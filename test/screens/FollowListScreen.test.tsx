@@ -5,6 +5,7 @@ import { addUser } from '../api/records';
 import { getRequests } from '../api/requests';
 import { followersByUserId } from '../api/routes/social';
 import { pressButton } from '../support/actions';
+import { waitForIdleNetwork } from '../support/realtime';
 import { renderApp } from '../support/renderApp';
 
 it('lists followers, with a Follow button for everyone but the viewer', async () => {
@@ -30,6 +31,7 @@ it('keeps an unfollowed row in the list, so that the user can follow again', asy
 
   await pressButton('Unfollow @noor');
   await waitFor(() => expect(useQueueStore.getState().entries).toEqual([]));
+  await waitForIdleNetwork();
 
   expect(await screen.findByRole('button', { name: 'Follow @noor' })).toBeOnTheScreen();
   expect(getRequests('GET /users/{id}/following')).toHaveLength(1);

@@ -16,6 +16,7 @@ async function renderEmptyInbox() {
   const user = addUser();
   await renderApp({ user, route });
   await screen.findByText('No messages yet');
+  await waitForIdleNetwork();
   return user;
 }
 

@@ -6,6 +6,7 @@ import { failNextRequest, getRequests } from '../api/requests';
 import { addReportGroup, reportGroups } from '../api/routes/safety';
 import { pressButton, pressControl } from '../support/actions';
 import { buildPhoto, buildTag } from '../support/factories';
+import { waitForIdleNetwork } from '../support/realtime';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 
 function renderConsole() {
@@ -96,6 +97,7 @@ it.each([
   const { targetId } = addReportGroup();
   await renderConsole();
   await pressButton(buttonName);
+  await waitForIdleNetwork();
   expect(getRequests('POST /moderation/actions')).toEqual([]);
 
   await pressButton(confirmationName);

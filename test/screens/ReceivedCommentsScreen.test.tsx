@@ -55,5 +55,6 @@ it('shows no unread dots on the next visit', async () => {
   await restartApp({ route: { name: 'ReceivedComments' } });
 
   await screen.findByText('True to size?');
+  await waitForIdleNetwork();
   expect(screen.queryByLabelText('Unread')).toBeNull();
 });

@@ -9,14 +9,15 @@ import { addComment, comments } from '../../api/routes/comments';
 import { disconnectUser, emitToRoom } from '../../api/sockets';
 import { pressButton } from '../../support/actions';
 import { renderCommentsSheet, sendComment, typeComment } from '../../support/comments';
-import { waitForRoomJoin } from '../../support/realtime';
+import { waitForIdleNetwork, waitForRoomJoin } from '../../support/realtime';
 import { getCurrentRoute, renderApp } from '../../support/renderApp';
 
-async function renderLiveComments() {
+async function renderLiveComments(viewer = addUser()) {
   const look = addLook();
-  await renderCommentsSheet();
+  await renderCommentsSheet(viewer);
   await screen.findByText('No comments yet');
   await waitForRoomJoin(`look:${look.id}`);
+  await waitForIdleNetwork();
   return look;
 }
 
@@ -107,10 +108,8 @@ describe('the Comments sheet', () => {
   });
 
   it('fetches what it missed when the socket reconnects', async () => {
-    const look = addLook();
     const viewer = addUser();
-    await renderCommentsSheet(viewer);
-    await screen.findByText('No comments yet');
+    const look = await renderLiveComments(viewer);
 
     disconnectUser(viewer.id);
     addComment(look, { body: 'Missed' });

@@ -37,6 +37,7 @@ describe('a draft', () => {
   it('keeps text past the limit, and refuses to send it', async () => {
     await typeComment('a'.repeat(501));
 
+    expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('a'.repeat(501));
     expect(screen.getByText('Use 500 characters or fewer')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });

@@ -48,6 +48,7 @@ it('sends the look to a user found by search', async () => {
 it('keeps the recent conversations in place when the inbox changes', async () => {
   const { user } = await openShareSheet();
   await screen.findByText('Recent');
+  await waitForIdleNetwork();
 
   await emitToUser(user, 'message:new', addMessage(addConversation(user)));
 

@@ -66,6 +66,7 @@ it('disappears on sign-out', async () => {
   const user = addUser();
   await renderApp({ user });
   await emitNotification(user, { kind: 'follower' });
+  await screen.findByText(BANNER_TEXT);
 
   await act(signOut);
 
