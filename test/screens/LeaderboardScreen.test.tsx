@@ -51,7 +51,7 @@ it("pins the viewer's rank beyond the top 100", async () => {
   expect(await screen.findByRole('button', { name: /You/ })).toHaveTextContent(/^1,204/);
 });
 
-it('switches to the all-time board, whose creators open their profile', async () => {
+it('switches to the all-time board', async () => {
   const user = addUser({ handle: 'lena' });
   leaderboardsByPeriod.set('alltime', { items: [{ rank: 1, score: 9, user }] });
   await renderApp({ user: addUser(), route });
@@ -60,6 +60,15 @@ it('switches to the all-time board, whose creators open their profile', async ()
   fireEvent(screen.UNSAFE_getByType(SegmentedControl), 'change', {
     nativeEvent: { selectedSegmentIndex: 1 },
   });
+
+  expect(await screen.findByText('@lena')).toBeOnTheScreen();
+});
+
+it("opens a creator's profile", async () => {
+  const user = addUser({ handle: 'lena' });
+  leaderboardsByPeriod.set('weekly', { items: [{ rank: 1, score: 9, user }] });
+  await renderApp({ user: addUser(), route });
+
   await userEvent.press(await screen.findByText('@lena'));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'UserProfile', params: { userId: user.id } });

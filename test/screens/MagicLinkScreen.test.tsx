@@ -51,7 +51,7 @@ describe('while signed out', () => {
     ['magic_link_expired', 'This link has expired'],
     ['magic_link_used', 'This link was already used'],
     ['magic_link_invalid', "This link doesn't work"],
-  ] as const)('explains %s and offers a new link', async (code, expectedTitle) => {
+  ] as const)('offers a new link after %s', async (code, expectedTitle) => {
     await renderApp();
     failNextRequest('POST /auth/magic/verify', { status: 401, code });
 

@@ -31,6 +31,17 @@ it('previews the last message of each conversation', async () => {
   expect(await screen.findByText('Voice message · 0:14')).toBeOnTheScreen();
   expect(screen.getByText('Shared a look')).toBeOnTheScreen();
   expect(screen.getByText('You: The second one')).toBeOnTheScreen();
+});
+
+it('marks only a conversation with a received message as unread', async () => {
+  const user = addUser();
+  addMessage(addConversation(user));
+  addMessage(addConversation(user));
+  addMessage(addConversation(user), { senderId: user.id });
+
+  await renderApp({ user, route });
+
+  await screen.findByText(/^You:/);
   expect(screen.getAllByLabelText('Unread')).toHaveLength(2);
 });
 

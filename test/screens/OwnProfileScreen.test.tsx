@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addLook, addUser } from '../api/records';
 import { failRequests } from '../api/requests';
@@ -46,14 +46,22 @@ it('opens Look detail from a tile', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'LookDetail', params: { lookId: look.id } });
 });
 
-it('keeps Settings reachable when the profile fails, and loads it on Retry', async () => {
-  const restoreRoute = failRequests('GET /users/{id}');
-  await renderApp({ user: addUser({ displayName: 'Mia Laurent' }), route });
-  const retryButton = await screen.findByRole('button', { name: 'Retry' });
-  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+it('shows Settings when the profile fails to load', async () => {
+  failRequests('GET /users/{id}');
 
-  restoreRoute();
-  await userEvent.press(retryButton);
+  await renderApp({ user: addUser(), route });
+
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+it('loads the profile on Retry', async () => {
+  const restoreRequests = failRequests('GET /users/{id}');
+  await renderApp({ user: addUser({ displayName: 'Mia Laurent' }), route });
+  await screen.findByRole('button', { name: 'Retry' });
+  restoreRequests();
+
+  await pressButton('Retry');
 
   expect(await screen.findByText('Mia Laurent')).toBeOnTheScreen();
 });

@@ -6,14 +6,24 @@ import { getCurrentRoute, renderApp } from '../support/renderApp';
 
 const route = { name: 'PeopleSearch' } as const;
 
-it('replaces the suggestions with matches, which open their profile', async () => {
-  const lena = addUser({ handle: 'lena' });
+it('replaces the suggestions with matches', async () => {
+  addUser({ handle: 'lena' });
   addUser({ handle: 'noor' });
   await renderApp({ user: addUser(), route });
   await screen.findByText('@noor');
 
   await userEvent.type(screen.getByRole('searchbox'), ' le');
-  await waitFor(() => expect(screen.queryByText('@noor')).not.toBeOnTheScreen());
+
+  await waitFor(() => {
+    expect(screen.queryByText('@noor')).not.toBeOnTheScreen();
+    expect(screen.getByText('@lena')).toBeOnTheScreen();
+  });
+});
+
+it("opens a listed user's profile", async () => {
+  const lena = addUser({ handle: 'lena' });
+  await renderApp({ user: addUser(), route });
+
   await userEvent.press(await screen.findByText('@lena'));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'UserProfile', params: { userId: lena.id } });

@@ -45,7 +45,7 @@ it('changes the password from Settings and returns there', async () => {
   expect(passwordsByUserId.get(user.id)).toBe(NEW_PASSWORD);
 });
 
-it('says that the first proof removed the password, and can be skipped', async () => {
+it('can be skipped after the first proof cleared the password', async () => {
   await renderApp();
 
   await openDeepLink(addMagicLink(addUserWithoutProfile().email, { isPasswordCleared: true }));

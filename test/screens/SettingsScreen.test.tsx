@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { updateComposerDraft } from '../../src/stores/composerStore';
 import { addDraftPhoto, hasLookDraft, setDraftCaption } from '../../src/stores/lookDraftStore';
@@ -7,7 +7,7 @@ import { addLook, addUser, userIdsByToken } from '../api/records';
 import { failNextRequest, failRequests, pauseRequests } from '../api/requests';
 import { addReportGroup } from '../api/routes/safety';
 import { expectEmptyDevice, findFeedTab, submitCredentials } from '../support/accounts';
-import { pressButton } from '../support/actions';
+import { pressButton, pressControl } from '../support/actions';
 import { DRAFT_PHOTO } from '../support/createLook';
 import { renderApp } from '../support/renderApp';
 
@@ -21,13 +21,21 @@ function getSwitch(name: string) {
 }
 
 describe('notification switches', () => {
-  it('change at once, and the server ends with both of two quick changes', async () => {
+  it('change before the server responds', async () => {
+    await renderSettings();
+    pauseRequests('PUT /me/notification-settings');
+
+    await pressControl('switch', 'Messages');
+
+    await waitFor(() => expect(getSwitch('Messages')).not.toBeChecked());
+  });
+
+  it('save a second change that is made while the first is pending', async () => {
     const user = await renderSettings();
     const resumeRequests = pauseRequests('PUT /me/notification-settings');
 
-    await userEvent.press(getSwitch('Messages'));
-    await userEvent.press(getSwitch('New followers'));
-    expect(getSwitch('Messages')).not.toBeChecked();
+    await pressControl('switch', 'Messages');
+    await pressControl('switch', 'New followers');
     resumeRequests();
 
     const expectedSettings = { messages: false, comments: true, followers: false };
@@ -38,7 +46,7 @@ describe('notification switches', () => {
     await renderSettings();
     failNextRequest('PUT /me/notification-settings', 'connection_dropped');
 
-    await userEvent.press(getSwitch('Comments'));
+    await pressControl('switch', 'Comments');
 
     await screen.findByText(/needs a connection/);
     await waitFor(() => expect(getSwitch('Comments')).toBeChecked());
@@ -105,7 +113,7 @@ describe('signing out', () => {
     await addDraftPhoto(DRAFT_PHOTO);
     failNextRequest('PUT /me/notification-settings', { status: 401, code: 'session_invalid' });
 
-    await userEvent.press(getSwitch('Messages'));
+    await pressControl('switch', 'Messages');
     await submitCredentials('Sign in', user.email);
 
     await findFeedTab();

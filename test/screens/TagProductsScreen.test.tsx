@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { TAB_ROLE } from '../../src/components/common/tabRole';
 import { getRequests } from '../api/requests';
-import { pressButton, pressControl } from '../support/actions';
+import { fillField, pressButton, pressControl } from '../support/actions';
 import {
   addTag,
   fillFields,
@@ -91,10 +91,19 @@ describe('tag form', () => {
     expect(await publishAndGetTags()).toMatchObject([{ name: 'Cargo trousers' }]);
   });
 
-  it('upper-cases a coupon and refuses other characters without removing them', async () => {
+  it('upper-cases a coupon as it is typed', async () => {
+    await renderTagging();
+    await pressButton('Tag a product');
+
+    await fillField('Coupon code (optional)', 'spring-10');
+
+    expect(screen.getByLabelText('Coupon code (optional)')).toHaveDisplayValue('SPRING-10');
+  });
+
+  it('refuses invalid coupon characters without removing them', async () => {
     await renderTagging();
 
-    await addTag('Knot tee', { 'Coupon code (optional)': 'spring 10%' });
+    await addTag('Knot tee', { 'Coupon code (optional)': 'SPRING 10%' });
 
     expect(await screen.findByText('Use only letters A–Z, numbers and dashes')).toBeOnTheScreen();
     expect(screen.getByLabelText('Coupon code (optional)')).toHaveDisplayValue('SPRING 10%');

@@ -10,12 +10,19 @@ async function openProfile(creator: TestUser, user = addUser()) {
   await renderApp({ user, route: { name: 'UserProfile', params: { userId: creator.id } } });
 }
 
-it('follows and unfollows', async () => {
+it('follows the user', async () => {
   const creator = addUser({ handle: 'lena' });
   await openProfile(creator);
 
   await pressButton('Follow @lena');
+
   await waitFor(() => expect(creator.isFollowing).toBe(true));
+});
+
+it('unfollows the user', async () => {
+  const creator = addUser({ handle: 'lena', isFollowing: true, followerCount: 1 });
+  await openProfile(creator);
+
   await pressButton('Unfollow @lena');
 
   await waitFor(() => expect(creator.isFollowing).toBe(false));

@@ -8,6 +8,7 @@ import {
   mockDeviceNotifications,
   setNotificationPermission,
 } from '../support/deviceServices';
+import { waitForIdleNetwork } from '../support/realtime';
 import { renderApp, restartApp } from '../support/renderApp';
 
 it('registers the token at launch when the permission is already granted', async () => {
@@ -19,7 +20,7 @@ it('registers the token at launch when the permission is already granted', async
   expect(mockDeviceNotifications.requestPermission).not.toHaveBeenCalled();
 });
 
-it('neither prompts again nor registers a token after a denial', async () => {
+it('does not prompt again after a denial and a restart', async () => {
   setNotificationPermission('denied');
   await renderApp({ user: addUser() });
   requestNotificationPermission();
@@ -28,5 +29,14 @@ it('neither prompts again nor registers a token after a denial', async () => {
   requestNotificationPermission();
 
   expect(mockDeviceNotifications.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it('reads no device token after a denial', async () => {
+  setNotificationPermission('denied');
+  await renderApp({ user: addUser() });
+
+  requestNotificationPermission();
+
+  await waitForIdleNetwork();
   expect(mockDeviceNotifications.getDeviceToken).not.toHaveBeenCalled();
 });

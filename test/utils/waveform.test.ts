@@ -20,8 +20,11 @@ describe('createWaveform', () => {
     );
   });
 
-  it('scales speech to full height, and leaves room noise low', () => {
+  it('scales speech to the maximum level', () => {
     expect(Math.max(...createWaveform([10, 50]))).toBe(100);
+  });
+
+  it('limits the gain for background noise', () => {
     expect(Math.max(...createWaveform([2, 4]))).toBe(10);
   });
 });

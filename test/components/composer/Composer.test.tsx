@@ -60,13 +60,19 @@ describe('a draft', () => {
 });
 
 describe('sending', () => {
-  it('posts a clip with its waveform, then deletes the local file', async () => {
+  it('posts a clip with its waveform', async () => {
     await sendClip();
 
-    await waitFor(() => expect(storedFiles.size).toBe(0));
+    await screen.findByText('1 comment');
     expect(getRequests(POST_ROUTE)).toMatchObject([
       { body: { kind: 'voice', waveform: expect.arrayContaining([100]) } },
     ]);
+  });
+
+  it("deletes a posted clip's local file", async () => {
+    await sendClip();
+
+    await waitFor(() => expect(storedFiles.size).toBe(0));
   });
 
   it('keeps text behind a clip that is still uploading', async () => {

@@ -100,7 +100,7 @@ describe('blocking a creator', () => {
     ]);
   });
 
-  it('leaves Look detail and keeps no cached copy of the look', async () => {
+  it('keeps no cached copy of the look that was open', async () => {
     const { look } = await renderTwoCards();
     const route = { name: 'LookDetail', params: { lookId: look.id } } as const;
     await navigateTo(route);

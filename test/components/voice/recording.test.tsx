@@ -80,10 +80,17 @@ describe('recording', () => {
     await waitForPlayer(4);
   });
 
-  it('counts down, stops by itself and shows 1:00', async () => {
+  it('counts down the last seconds', async () => {
+    await pressMicrophone();
+
+    await advanceRecording(58.2);
+
+    expect(screen.getByText(/2 seconds left/)).toBeVisible();
+  });
+
+  it('shows 1:00 after it stops at the limit', async () => {
     await pressMicrophone();
     await advanceRecording(58.2);
-    expect(screen.getByText(/2 seconds left/)).toBeVisible();
 
     await mockAudio.recorder.advanceTo(75);
 
@@ -139,15 +146,24 @@ describe('an interruption', () => {
     await waitForPlayer(7);
     expect(mockAudio.recorder.stop).toHaveBeenCalledTimes(1);
   });
+});
 
-  it('by a recorder error is reported, and the next recording works', async () => {
+describe('a recorder error', () => {
+  beforeEach(async () => {
     await pressMicrophone();
-
     await act(async () => mockAudio.recorder.emitStatus({ hasError: true, url: null }));
+  });
 
+  it('is reported', async () => {
     expect(await screen.findByText(/That didn't record/)).toBeVisible();
+  });
+
+  it('does not prevent the next recording', async () => {
     await releaseMicrophone();
+
     await recordClip(2);
+
+    expect(storedFiles.size).toBe(1);
   });
 });
 
