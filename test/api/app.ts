@@ -41,7 +41,7 @@ function createRequestHandler(route: RouteKey): RequestHandler {
 }
 
 const sendErrorResponse: ErrorRequestHandler = (error, request, response, _next) => {
-  // The client went away while its request body was being read.
+  // The client disconnected while its request body was being read.
   if (request.socket.destroyed) return;
 
   // Any other error is a defect in a route handler. Console output fails the test.

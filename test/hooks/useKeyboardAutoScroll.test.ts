@@ -5,9 +5,12 @@ import { emitKeyboardEvent } from '../support/mocks/keyboardController';
 
 async function openKeyboard({ isAtEnd }: { isAtEnd: boolean }) {
   const scrollToEnd = jest.fn();
-  const { rerender } = renderHook((value: boolean) => useKeyboardAutoScroll(value, scrollToEnd), {
-    initialProps: isAtEnd,
-  });
+  const { rerender } = renderHook(
+    (isListAtEnd: boolean) => useKeyboardAutoScroll(isListAtEnd, scrollToEnd),
+    {
+      initialProps: isAtEnd,
+    },
+  );
   await emitKeyboardEvent('keyboardWillShow');
   // The keyboard covers the last row.
   rerender(false);

@@ -12,7 +12,7 @@ async function renderEditProfile() {
   return user;
 }
 
-it('saves a changed bio, keeps the handle and avatar, and closes', async () => {
+it('saves a changed bio without changing the handle or avatar', async () => {
   const user = await renderEditProfile();
 
   await fillField('Bio (optional)', 'Linen and denim');
@@ -37,7 +37,7 @@ it('removes the avatar', async () => {
   expect(user.avatarUrl).toBeNull();
 });
 
-it('closes without a question when nothing changed', async () => {
+it('closes without a confirmation when nothing changed', async () => {
   await renderEditProfile();
 
   await pressButton('Back');

@@ -32,10 +32,10 @@ describe('loading', () => {
 
   it('recovers from a server error on Retry', async () => {
     const look = addLook();
-    const restoreRoute = failRequests('GET /feed');
+    const restoreRequests = failRequests('GET /feed');
     await renderApp({ user: addUser() });
     await screen.findByText("This didn't load");
-    restoreRoute();
+    restoreRequests();
 
     await pressButton('Retry');
 
@@ -77,7 +77,7 @@ describe('loading', () => {
     expect(await findLookPhoto(newLook)).toBeOnTheScreen();
   });
 
-  it('asks for as many cards as a refresh replaces', async () => {
+  it('requests as many cards as a refresh replaces', async () => {
     const [topLook] = addLooks(20);
     await renderFeed(topLook);
     await waitFor(() => expect(useFeedStore.getState().for_you).toHaveLength(20));
@@ -106,7 +106,7 @@ describe('loading', () => {
     expect(await screen.findByLabelText('Find creators')).toBeOnTheScreen();
   });
 
-  it('does not bring back the card of a refused vote', async () => {
+  it('does not restore the card of a refused vote', async () => {
     const look = addLook();
     await renderFeed(look);
     failNextRequest('POST /looks/{id}/vote', { status: 403, code: 'forbidden' });

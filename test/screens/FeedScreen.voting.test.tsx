@@ -66,7 +66,7 @@ describe('voting', () => {
     await waitFor(() => expect(getSentVotes()).toEqual([[look.id, 'nothing']]));
   });
 
-  it('gives one haptic tap per vote', async () => {
+  it('triggers one haptic impact per vote', async () => {
     const look = addLook();
     await renderFeed(look);
 
@@ -75,7 +75,7 @@ describe('voting', () => {
     expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
   });
 
-  it('shows the next card before the server has answered', async () => {
+  it('shows the next card before the server has responded', async () => {
     const [firstLook, secondLook] = addLooks(2);
     await renderFeed(firstLook);
     pauseRequests('POST /looks/{id}/vote');
@@ -153,7 +153,7 @@ describe('Undo', () => {
     await waitFor(() => expect(look).toMatchObject({ thingCount: 0, nothingCount: 1 }));
   });
 
-  it("lapses when the last look's creator is blocked", async () => {
+  it("is disabled when the last look's creator is blocked", async () => {
     const [topLook] = addLooks(2);
     await renderFeed(topLook);
     await swipeCard(topLook);
@@ -163,7 +163,7 @@ describe('Undo', () => {
     expect(await screen.findByLabelText('Undo')).toBeDisabled();
   });
 
-  it('lapses when the user leaves the feed', async () => {
+  it('is disabled when the user leaves the feed', async () => {
     const [topLook] = addLooks(2);
     await renderFeed(topLook);
     await swipeCard(topLook);

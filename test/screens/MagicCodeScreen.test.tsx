@@ -29,7 +29,7 @@ it('leads a new address to Profile setup', async () => {
   expect(await screen.findByText('Make it yours')).toBeOnTheScreen();
 });
 
-it('asks for an address, and not for a password, before sending', async () => {
+it('validates only the address before sending', async () => {
   await requestMagicEmail('');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter a valid e-mail address');

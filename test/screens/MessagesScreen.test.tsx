@@ -54,7 +54,7 @@ it('updates the list and the tab badge when a message arrives', async () => {
   expect(await screen.findByRole(TAB_ROLE, { name: 'Messages, 1 unread' })).toBeOnTheScreen();
 });
 
-it('fetches what it missed when the app returns to the foreground', async () => {
+it('fetches missed messages when the app returns to the foreground', async () => {
   const user = await renderEmptyInbox();
   await setAppState('background');
   addMessage(addConversation(user), { body: 'Hello' });

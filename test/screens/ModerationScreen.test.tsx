@@ -9,7 +9,7 @@ import { buildPhoto, buildTag } from '../support/factories';
 import { waitForIdleNetwork } from '../support/realtime';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 
-function renderConsole() {
+function renderModeration() {
   const user = addUser({ handle: 'robin', role: 'moderator' });
   return renderApp({ user, route: { name: 'Moderation' } });
 }
@@ -29,7 +29,7 @@ function addReportedLook() {
 it('summarises a look with its status and link hosts', async () => {
   addReportedLook();
 
-  await renderConsole();
+  await renderModeration();
 
   expect(await screen.findByRole('button', { name: /Look · 5 reports/ })).toHaveTextContent(
     /Auto-hidden.*90% off.*first\.example, second\.example/,
@@ -39,7 +39,7 @@ it('summarises a look with its status and link hosts', async () => {
 
 it('opens every photo and link of a look, requested with the session', async () => {
   addReportedLook();
-  await renderConsole();
+  await renderModeration();
 
   await pressButton(/Look · 5 reports/);
 
@@ -51,17 +51,17 @@ it('opens every photo and link of a look, requested with the session', async () 
 
 it('exposes the photos of a look to screen readers', async () => {
   addReportedLook();
-  await renderConsole();
+  await renderModeration();
 
   await pressButton(/Look · 5 reports/);
 
   expect(await screen.findByLabelText('Photo 1 of 2')).toHaveProp('accessible', true);
 });
 
-it.each(['author', 'reporter'] as const)("opens the %s's profile from a report", async (party) => {
+it.each(['author', 'reporter'] as const)("opens the %s's profile from a report", async (role) => {
   const { author, reports } = addReportGroup();
-  const user = { author, reporter: reports[0].reporter }[party];
-  await renderConsole();
+  const user = { author, reporter: reports[0].reporter }[role];
+  await renderModeration();
   await pressButton(/1 report/);
 
   await pressButton(new RegExp(`@${user.handle}\\b`));
@@ -74,14 +74,14 @@ it('shows a player for a voice comment', async () => {
     preview: { kind: 'voice', audioUrl: '/media/evidence-1.m4a', durationSec: 31, waveform: null },
   });
 
-  await renderConsole();
+  await renderModeration();
 
   expect(await screen.findByRole('button', { name: 'Play voice clip, 0:31' })).toBeOnTheScreen();
 });
 
 it('lists a dismissed report under Resolved with its moderator', async () => {
   addReportGroup();
-  await renderConsole();
+  await renderModeration();
 
   await pressButton('Dismiss');
   await screen.findByText('Nothing to review');
@@ -95,7 +95,7 @@ it.each([
   ['suspend', 'Suspend user', 'Suspend'],
 ])('sends %s only after a confirmation', async (action, buttonName, confirmationName) => {
   const { targetId } = addReportGroup();
-  await renderConsole();
+  await renderModeration();
   await pressButton(buttonName);
   await waitForIdleNetwork();
   expect(getRequests('POST /moderation/actions')).toEqual([]);
@@ -111,7 +111,7 @@ it.each([
   ['Lift suspension', 'Suspension lifted by @robin'],
 ])('reverses a decision with %s', async (buttonName, expectedText) => {
   addReportGroup({ availableActions: ['restore', 'unsuspend'] }, 'resolved');
-  await renderConsole();
+  await renderModeration();
   await pressControl(TAB_ROLE, 'Resolved');
 
   await pressButton(buttonName);
@@ -121,7 +121,7 @@ it.each([
 
 it('explains a conflict with another moderator and refreshes the queue', async () => {
   addReportGroup();
-  await renderConsole();
+  await renderModeration();
   await pressButton('Hide content');
   reportGroups.clear();
   failNextRequest('POST /moderation/actions', { status: 409, code: 'moderation_conflict' });

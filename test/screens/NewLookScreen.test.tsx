@@ -81,7 +81,7 @@ describe('photos', () => {
     expect([...storedFiles.values()]).toEqual(['2.jpg']);
   });
 
-  it('asks before removing a photo that has tags', async () => {
+  it('requires a confirmation before removing a photo that has tags', async () => {
     await renderTagging();
     await addTag('Knot tee');
     await pressButton('Back');

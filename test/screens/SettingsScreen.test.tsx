@@ -72,7 +72,7 @@ describe('the Moderation row', () => {
 });
 
 describe('signing out', () => {
-  it('revokes the session without a question when nothing is unsent', async () => {
+  it('revokes the session without a confirmation when nothing is unsent', async () => {
     await renderSettings();
 
     await pressButton('Sign out');

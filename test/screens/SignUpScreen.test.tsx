@@ -5,7 +5,7 @@ import { getRequests } from '../api/requests';
 import { submitCredentials } from '../support/accounts';
 import { renderApp } from '../support/renderApp';
 
-it('sends the password untrimmed and continues to Profile setup', async () => {
+it('sends the password untrimmed', async () => {
   await renderApp();
 
   await submitCredentials('Create account', 'mia@example.com', ' two spaces ');

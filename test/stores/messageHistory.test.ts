@@ -26,9 +26,9 @@ async function loadHistory(messageCount: number) {
 }
 
 it.each([0, 3])(
-  'ends with 100 missed messages once and in order after loading %i',
-  async (count) => {
-    const { conversation, addMessages, fetchHistory } = await loadHistory(count);
+  'merges 100 missed messages into a history of %i, once each and in order',
+  async (messageCount) => {
+    const { conversation, addMessages, fetchHistory } = await loadHistory(messageCount);
     addMessages(100);
     cacheMessage(addMessage(conversation));
 

@@ -38,7 +38,7 @@ describe('during the upload', () => {
     return resumeUploads;
   }
 
-  it('shows the share of the photos that is sent', async () => {
+  it('shows 100% progress once every photo is uploaded', async () => {
     await renderTagging(['1.jpg', '2.jpg']);
     pauseRequests('POST /looks');
 

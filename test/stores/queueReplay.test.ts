@@ -16,6 +16,7 @@ jest.mock('../../src/services/api/queueApi');
 
 const USER_ID = 'user-1';
 const REFUSED_ID = 'refused';
+const RESPONSE_DELAY_MS = 800;
 const VOTE: QueuedAction = { type: 'vote', lookId: 'a', value: 'thing' };
 
 const idArbitrary = fc.constantFrom('a', 'b', 'c', REFUSED_ID);
@@ -63,7 +64,7 @@ function mockServer(failures: (string | number | null)[]) {
       lastSequenceNumbers.set(queueId, sequenceNumber);
       appliedActions.push(action);
     }
-    await new Promise((resolve) => setTimeout(resolve, 800));
+    await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
     if (failure === 'response_lost') throw createApiError();
   });
   return appliedActions;
@@ -139,7 +140,7 @@ it('doubles the retry delay up to 30 seconds', async () => {
   expect(attemptTimesSec).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
 });
 
-it("leaves the next user's entry in place when a response arrives after sign-out", async () => {
+it("keeps the next user's entry when a response arrives after sign-out", async () => {
   mockServer([]);
   await launchQueue();
   enqueueAction(VOTE);

@@ -6,7 +6,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { formatDuration } from '../../src/utils/format';
 import { mockAudio } from './mocks/expoAudio';
 
-// fireGestureHandler always plays a gesture to its end, so it cannot keep a finger down.
+// fireGestureHandler always emits State.END, so it cannot leave a gesture in State.ACTIVE.
 async function changeGestureState(oldState: State, state: State, duration = 0) {
   const { handlerTag } = getByGestureTestId('record');
   const event = { handlerTag, oldState, state, duration };

@@ -3,14 +3,14 @@ import fc from 'fast-check';
 import { convertDecibelsToLevel, createWaveform, resampleLevels } from '../../src/utils/waveform';
 
 describe('createWaveform', () => {
-  it('turns any meter readings into the 40 integers from 0 to 100 that the API accepts', () => {
-    const readings = fc.array(fc.option(fc.double({ noNaN: true }), { nil: undefined }), {
+  it('converts any meter readings to the 40 integers from 0 to 100 that the API accepts', () => {
+    const readingsArbitrary = fc.array(fc.option(fc.double({ noNaN: true }), { nil: undefined }), {
       maxLength: 700,
       size: 'max',
     });
 
     fc.assert(
-      fc.property(readings, (decibels) => {
+      fc.property(readingsArbitrary, (decibels) => {
         const waveform = createWaveform(decibels.map(convertDecibelsToLevel));
         expect(
           waveform.filter((level) => Number.isInteger(level) && level >= 0 && level <= 100),
@@ -34,7 +34,7 @@ describe('resampleLevels', () => {
     [[10, 30, 50, 70], 2, [20, 60]],
     [[10, 30], 4, [10, 10, 30, 30]],
     [[], 2, [0, 0]],
-  ])('turns %j into %i levels', (levels, levelCount, expectedLevels) => {
+  ])('converts %j to %i levels', (levels, levelCount, expectedLevels) => {
     expect(resampleLevels(levels, levelCount)).toEqual(expectedLevels);
   });
 });

@@ -23,7 +23,7 @@ it('saves to "Saved" when no collection is picked', async () => {
 });
 
 it('moves a look from one collection to another', async () => {
-  const work = addCollection('Work');
+  const workCollection = addCollection('Work');
   const look = addLook({ viewerCollectionIds: [addCollection('Summer').id] });
   await openPicker();
 
@@ -31,7 +31,7 @@ it('moves a look from one collection to another', async () => {
   await pressControl('checkbox', /Work/);
   await pressButton('Save');
 
-  await waitFor(() => expect(look.viewerCollectionIds).toEqual([work.id]));
+  await waitFor(() => expect(look.viewerCollectionIds).toEqual([workCollection.id]));
 });
 
 it('unsaves a look whose last collection is deselected', async () => {
@@ -73,7 +73,7 @@ it.each([
 });
 
 it('saves offline after a restart, although the picker was never opened', async () => {
-  const summer = addCollection('Summer');
+  const summerCollection = addCollection('Summer');
   const look = addLook();
   await renderApp({ user: addUser() });
   await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain('Summer'));
@@ -85,5 +85,5 @@ it('saves offline after a restart, although the picker was never opened', async 
   await pressButton('Save');
   await setOnline(true);
 
-  await waitFor(() => expect(look.viewerCollectionIds).toEqual([summer.id]));
+  await waitFor(() => expect(look.viewerCollectionIds).toEqual([summerCollection.id]));
 });

@@ -107,7 +107,7 @@ describe('the Comments sheet', () => {
     expect(screen.getAllByText('Repeated')).toHaveLength(1);
   });
 
-  it('fetches what it missed when the socket reconnects', async () => {
+  it('fetches missed comments when the socket reconnects', async () => {
     const viewer = addUser();
     const look = await renderLiveComments(viewer);
 
@@ -117,7 +117,7 @@ describe('the Comments sheet', () => {
     expect(await screen.findByText('Missed')).toBeVisible();
   });
 
-  it('has no composer for a look that is gone', async () => {
+  it('has no composer for a deleted look', async () => {
     const look = addLook();
     await renderApp({ user: addUser() });
     await screen.findByRole('button', { name: 'Comments' });

@@ -34,7 +34,7 @@ describe('a draft', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
   });
 
-  it('keeps text past the limit, and refuses to send it', async () => {
+  it('disables Send for text over the limit, without truncating it', async () => {
     await typeComment('a'.repeat(501));
 
     expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('a'.repeat(501));
@@ -75,7 +75,7 @@ describe('sending', () => {
     await waitFor(() => expect(storedFiles.size).toBe(0));
   });
 
-  it('keeps text behind a clip that is still uploading', async () => {
+  it('posts text after a clip that is still uploading', async () => {
     const resumeUploads = pauseRequests('POST /media');
     await sendClip();
     await sendComment('As I said');

@@ -45,7 +45,7 @@ it('sends the look to a user found by search', async () => {
   expect(getRequests('POST /conversations')).toMatchObject([{ body: { userId } }]);
 });
 
-it('keeps the recent conversations in place when the inbox changes', async () => {
+it('does not update its recent conversations when the inbox changes', async () => {
   const { user } = await openShareSheet();
   await screen.findByText('Recent');
   await waitForIdleNetwork();
@@ -68,7 +68,7 @@ it('sends once when Send is pressed again after a lost response', async () => {
   expect(listSharedLookIds()).toEqual([look.id]);
 });
 
-it('asks for the notification permission only after the first message', async () => {
+it('requests the notification permission only after the first message', async () => {
   await openShareSheet();
   expect(mockDeviceNotifications.requestPermission).not.toHaveBeenCalled();
 

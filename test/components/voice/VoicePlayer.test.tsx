@@ -78,7 +78,7 @@ describe('VoicePlayer', () => {
     expect(getPositionsSec()).toEqual([4]);
   });
 
-  it('starts from the chosen position when a clip is sought before it is played', async () => {
+  it('applies a seek that precedes playback', async () => {
     await renderClips(1);
 
     fireEvent(await screen.findByLabelText('Playback position'), 'accessibilityAction', {

@@ -39,7 +39,7 @@ describe('recording', () => {
     expect(mockAudio.recorder.record).toHaveBeenCalledWith({ forDuration: 60 });
   });
 
-  it('allows recording only meanwhile, and always plays in silent mode', async () => {
+  it('switches the audio mode to recording and back to playback', async () => {
     await recordClip(3);
 
     expect(jest.mocked(setAudioModeAsync).mock.calls).toMatchObject([
@@ -97,7 +97,7 @@ describe('recording', () => {
     await waitForPlayer(60);
   });
 
-  it('keeps nothing under 1 s, and says so', async () => {
+  it('discards a clip under 1 s with a hint', async () => {
     await pressMicrophone();
     await advanceRecording(0.6);
 
@@ -107,11 +107,11 @@ describe('recording', () => {
     expect(storedFiles.size).toBe(0);
   });
 
-  it('turns the microphone off when the release comes before the recorder is ready', async () => {
-    const prepare = mockAudio.recorder.prepareToRecordAsync;
+  it('stops when the button is released before the recorder is prepared', async () => {
+    const prepareRecorder = mockAudio.recorder.prepareToRecordAsync;
     let finishPreparing;
-    prepare.mockImplementationOnce(() =>
-      new Promise((resolve) => (finishPreparing = resolve)).then(prepare),
+    prepareRecorder.mockImplementationOnce(() =>
+      new Promise((resolve) => (finishPreparing = resolve)).then(prepareRecorder),
     );
     await pressMicrophone();
     await releaseMicrophone();

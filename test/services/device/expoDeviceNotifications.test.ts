@@ -8,7 +8,7 @@ it('reads the permission without showing the prompt', async () => {
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
-it('returns the answer to the prompt', async () => {
+it('returns the permission that the prompt granted', async () => {
   expect(await expoDeviceNotifications.requestPermission()).toBe('granted');
 });
 
