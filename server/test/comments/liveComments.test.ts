@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { createCommentThread, createTestComment } from '../support/comments.js';
 import { createTestLook } from '../support/looks.js';
 import { serverUrl, startServerInstance } from '../support/server.js';
-import { collectEvents, connectSocket, waitForEvent } from '../support/sockets.js';
+import {
+  collectEvents,
+  connectSocket,
+  waitForEvent,
+  waitForPendingEvents,
+} from '../support/sockets.js';
 import { insertBlock } from '../support/users.js';
 
 async function joinLook(user, lookId, url = serverUrl) {
@@ -11,11 +16,11 @@ async function joinLook(user, lookId, url = serverUrl) {
   return socket;
 }
 
-/** Events arrive in order, so an acknowledgement follows every event that was emitted before it. */
 async function collectNewComments(socket, runAction) {
+  await waitForPendingEvents(socket);
   const comments = collectEvents(socket, 'comment:new');
   await runAction();
-  await socket.emitWithAck('look:leave', {});
+  await waitForPendingEvents(socket);
   return comments;
 }
 

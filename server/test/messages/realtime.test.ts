@@ -2,7 +2,12 @@ import { expect, it } from 'vitest';
 import { createTestLook } from '../support/looks.js';
 import { createTestConversation, joinConversation, sendTestMessage } from '../support/messages.js';
 import { startServerInstance } from '../support/server.js';
-import { collectEvents, connectSocket, waitForEvent } from '../support/sockets.js';
+import {
+  collectEvents,
+  connectSocket,
+  waitForEvent,
+  waitForPendingEvents,
+} from '../support/sockets.js';
 import { createTestUser, insertBlock } from '../support/users.js';
 
 it('emits a message to both participants, also outside the room', async () => {
@@ -66,9 +71,6 @@ it('emits no message:read to a socket that left the room', async () => {
 
   await recipient.api.post(`/conversations/${conversationId}/read`).expect(204);
 
-  await Promise.all([
-    waitForEvent(socket, 'message:new'),
-    sendTestMessage(recipient, conversationId),
-  ]);
+  await waitForPendingEvents(socket);
   expect(receipts).toEqual([]);
 });
