@@ -77,9 +77,11 @@ test('a comment that was missed while disconnected appears once after reconnecti
   const page = await openApp(await api.createUser('mia'));
   const sockets: WebSocketRoute[] = [];
   let isSocketReachable = true;
+  let refusedConnectionCount = 0;
   await page.routeWebSocket(/socket\.io/, async (socket) => {
-    if (!isSocketReachable) return socket.close();
-    sockets.push(socket.connectToServer());
+    if (isSocketReachable) return sockets.push(socket.connectToServer());
+    refusedConnectionCount += 1;
+    await socket.close();
   });
   await page.reload();
   await openComments(page);
@@ -90,6 +92,7 @@ test('a comment that was missed while disconnected appears once after reconnecti
   isSocketReachable = false;
   await Promise.all(sockets.map((socket) => socket.close()));
   await postComment(api, creator, look.id, 'Missed');
+  await expect.poll(() => refusedConnectionCount).toBeGreaterThan(0);
   await expect(page.getByText('Missed')).toBeHidden();
   isSocketReachable = true;
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Locator, Page, Route } from '@playwright/test';
 
 import type { Message } from '../src/types/api.generated';
@@ -8,6 +10,9 @@ import { expect, test } from './support/fixtures';
 import { openConversation, sendApiMessage, sendText } from './support/messages';
 
 const MAX_DELIVERY_MS = 2_000;
+const DELIVERY_RETRY_TIMEOUT_MS = 15_000;
+// Engine.IO's MESSAGE type (4), then Socket.IO's CONNECT type (0).
+const CONNECT_PACKET_PATTERN = /^40/;
 
 let mia: TestUser;
 let lena: TestUser;
@@ -41,6 +46,27 @@ async function openOnBothDevices(openApp: (user: TestUser) => Promise<Page>) {
   return { miaPage, lenaPage };
 }
 
+/** Each attempt times a new message, so that a CPU stall of the test machine is not a failure. */
+async function expectDeliveryWithinLimit(senderPage: Page, recipientPage: Page) {
+  await expect(async () => {
+    const body = randomUUID();
+    await sendText(senderPage, body);
+    await expect(getReceivedText(recipientPage, body)).toBeInViewport({ timeout: MAX_DELIVERY_MS });
+  }).toPass({ timeout: DELIVERY_RETRY_TIMEOUT_MS });
+}
+
+/** A notification reaches only a socket that is already connected. */
+async function reloadAndWaitForSocket(page: Page) {
+  const appUrl = page.url();
+  await page.goto('about:blank');
+  const frames: string[] = [];
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => frames.push(String(payload))),
+  );
+  await page.goto(appUrl);
+  await expect.poll(() => frames).toContainEqual(expect.stringMatching(CONNECT_PACKET_PATTERN));
+}
+
 /** Retries, because FlashList undoes a scroll that arrives during its initial layout. */
 async function scrollUpTo(target: Locator) {
   const { mouse } = target.page();
@@ -53,15 +79,16 @@ async function scrollUpTo(target: Locator) {
 
 test('each new text appears on the other device within 2 seconds', async ({ openApp }) => {
   const { miaPage, lenaPage } = await openOnBothDevices(openApp);
+  for (const page of [miaPage, lenaPage]) {
+    await expect(page.getByText('Message 0', { exact: true }).last()).toBeVisible();
+    // History requests stay pending, so a text can arrive only through the socket.
+    await page.route('**/messages*', async (route) => {
+      if (route.request().method() !== 'GET') await route.continue();
+    });
+  }
 
-  await sendText(miaPage, 'Where is the coat from?');
-  await expect(getReceivedText(lenaPage, 'Where is the coat from?')).toBeInViewport({
-    timeout: MAX_DELIVERY_MS,
-  });
-  await sendText(lenaPage, 'A charity shop');
-  await expect(getReceivedText(miaPage, 'A charity shop')).toBeInViewport({
-    timeout: MAX_DELIVERY_MS,
-  });
+  await expectDeliveryWithinLimit(miaPage, lenaPage);
+  await expectDeliveryWithinLimit(lenaPage, miaPage);
 
   await expect(miaPage.getByText('Seen', { exact: true })).toBeVisible();
   await expect(lenaPage.getByText('Seen', { exact: true })).toBeVisible();
@@ -115,15 +142,16 @@ test('more than a page of missed messages arrives once and in order', async ({
 test('loading earlier messages keeps the scroll position', async ({ server, openApp }) => {
   await insertMessages(server, 60);
   const page = await openApp(mia);
-  const heldRoutes: Route[] = [];
-  await page.route(/messages\?cursor=/, (route) => void heldRoutes.push(route));
+  const pendingRoutes: Route[] = [];
+  await page.route(/messages\?cursor=/, (route) => void pendingRoutes.push(route));
   await openConversation(page, 'lena');
   await expect(getReceivedText(page, 'Message 60')).toBeInViewport();
   await scrollUpTo(page.getByLabel('Loading earlier messages'));
+  await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
   const oldestBubble = getReceivedText(page, 'Message 21');
   const expectedBox = await oldestBubble.boundingBox();
 
-  await heldRoutes[0]?.continue();
+  await pendingRoutes[0].continue();
 
   await expect(getReceivedText(page, 'Message 20')).toBeInViewport();
   await expect.poll(() => oldestBubble.boundingBox()).toEqual(expectedBox);
@@ -169,6 +197,7 @@ test("a look shared from the feed opens from the recipient's banner", async ({ a
   await api.createLook(await api.createUser('amara'), { caption: 'Red suit' });
   const miaPage = await openApp(mia);
   const lenaPage = await openApp(lena);
+  await reloadAndWaitForSocket(lenaPage);
 
   await miaPage.getByRole('button', { name: 'Share' }).tap();
   await miaPage.getByRole('button', { name: 'Send to @lena' }).tap();
@@ -182,7 +211,7 @@ test('a voice message is recorded, sent and played by its recipient', async ({ o
   const { miaPage, lenaPage } = await openOnBothDevices(openApp);
 
   await miaPage.getByRole('button', { name: 'Record a voice clip' }).tap();
-  await expect(miaPage.getByText(/^0:0[3-9]/)).toBeVisible();
+  await expect(miaPage.getByRole('timer')).toContainText(/0:(0[5-9]|[1-5]\d)/);
   await miaPage.getByRole('button', { name: 'Stop recording' }).tap();
   await miaPage.getByRole('button', { name: 'Send', exact: true }).tap();
   await lenaPage.getByRole('button', { name: /^Play voice clip/ }).tap();

@@ -62,9 +62,12 @@ test("a block removes the blocker's cards from the other user's open app", async
   const page = await openApp(viewer);
   await expect(page.getByText(look.caption)).toBeVisible();
 
-  await api.sendRequest(creator, 'PUT', `/users/${viewer.id}/block`);
-
-  await expect(page.getByText(EMPTY_FEED_TITLE)).toBeVisible();
+  // The socket can connect after the feed has loaded, and only a new block emits the event.
+  await expect(async () => {
+    await api.sendRequest(creator, 'DELETE', `/users/${viewer.id}/block`);
+    await api.sendRequest(creator, 'PUT', `/users/${viewer.id}/block`);
+    await expect(page.getByText(EMPTY_FEED_TITLE)).toBeVisible({ timeout: 5_000 });
+  }).toPass();
 });
 
 test('five reports hide a look from feeds until a moderator dismisses them', async ({

@@ -2,6 +2,10 @@ import { getLookPhoto, getVoteButton } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { createCollection, getButton, openCollections, openTab } from './support/social';
 
+const IS_WEEK_ENDING_QUERY = `
+  select date_trunc('week', now(), 'UTC') <> date_trunc('week', now() + interval '90 seconds', 'UTC')
+    as is_ending`;
+
 test('a collection no longer lists a look that its creator deleted', async ({ api, openApp }) => {
   const creator = await api.createUser('lena');
   const look = await api.createLook(creator);
@@ -29,6 +33,11 @@ test('ten THINGs this week put the creator on the Weekly board with a score of 1
   server,
   openApp,
 }) => {
+  // The Weekly board resets on Monday at 00:00 UTC, so a run just before it waits for the reset.
+  test.slow();
+  await expect
+    .poll(() => server.runQuery(IS_WEEK_ENDING_QUERY), { timeout: 120_000 })
+    .toEqual([{ is_ending: false }]);
   const look = await api.createLook(await api.createUser('lena'));
   for (let voterIndex = 0; voterIndex < 10; voterIndex++) {
     const voter = await api.createUser(`voter_${voterIndex}`);
