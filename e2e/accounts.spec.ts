@@ -67,7 +67,7 @@ test('a session survives a reload, also while the server is down', async ({
   await expect(getHeading(page, EMPTY_FEED_TITLE)).toBeVisible();
 });
 
-test('signing in can be retried once the server is back', async ({ api, server, openApp }) => {
+test('signing in can be retried once the server is reachable', async ({ api, server, openApp }) => {
   const mia = await api.createUser('mia');
   const page = await openApp();
   await refuseApiConnections(page, server);

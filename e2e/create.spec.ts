@@ -46,7 +46,6 @@ test("a viewer opens a published look's tag in the feed and copies its coupon", 
   await publishLook(creatorPage);
 
   const viewerPage = await openApp(await api.createUser('mia'));
-  await viewerPage.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await viewerPage.getByRole('button', { name: 'Tag: Cotton trench' }).tap();
   await expect(
     viewerPage.getByRole('dialog').getByText('SPRING-10', { exact: true }),
@@ -113,7 +112,7 @@ test('a draft survives a failed upload and a restart, and uploads only its missi
   expect(await getPublishedLooks(api, creator)).toMatchObject([
     { caption: 'Two ways', photos: [{ tags: [{ name: 'Cotton trench' }] }, { tags: [] }] },
   ]);
-  expect(await server.runQuery('SELECT id FROM media')).toHaveLength(2);
+  expect(await server.runQuery('select id from media')).toHaveLength(2);
 });
 
 test('a lost publish response shows the look, which exists once', async ({ api, openApp }) => {
@@ -141,14 +140,14 @@ test('Retry uploads a photo again when its first upload has expired', async ({
   await page.route('**/looks', (route) => route.abort(), { times: 1 });
   await page.getByRole('button', { name: 'Publish' }).tap();
   await expect(page.getByText("Your look wasn't published")).toBeVisible();
-  await server.runQuery('DELETE FROM media');
+  await server.runQuery('delete from media');
 
   await publishLook(page, 'Retry');
 
   expect(await getPublishedLooks(api, creator)).toHaveLength(1);
 });
 
-test('a corrupt file is refused and leaves the draft as it was', async ({ api, openApp }) => {
+test('a corrupt file is refused and leaves the draft unchanged', async ({ api, openApp }) => {
   const page = await openApp(await api.createUser('lena'));
   await openNewLook(page);
   await addPhotos(page, 'camel-trench.jpg');

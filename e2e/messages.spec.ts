@@ -8,6 +8,7 @@ import type { ApiServer } from './support/apiServer';
 import { getLookPhoto } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { openConversation, sendApiMessage, sendText } from './support/messages';
+import { chooseSafetyOption } from './support/safety';
 
 const MAX_DELIVERY_MS = 2_000;
 const DELIVERY_RETRY_TIMEOUT_MS = 15_000;
@@ -27,14 +28,14 @@ function getReceivedText(page: Page, body: string) {
   return page.getByRole('button', { name: body, exact: true });
 }
 
-/** Adds "Message 1" to "Message <count>" with no socket event and no rate limit. */
-function insertMessages(server: ApiServer, count: number) {
+/** Adds "Message 1" to "Message <messageCount>" with no socket event and no rate limit. */
+function insertMessages(server: ApiServer, messageCount: number) {
   return server.runQuery(
     `insert into messages (id, conversation_id, sender_id, kind, body, created_at)
      select gen_random_uuid(), conversation_id, sender_id, 'text', 'Message ' || number,
        created_at + number * interval '1 millisecond'
      from messages, generate_series(1, $2) as number where id = $1`,
-    [firstMessage.id, count],
+    [firstMessage.id, messageCount],
   );
 }
 
@@ -176,21 +177,21 @@ test('a message below the visible ones stays unread until it is shown', async ({
   server,
   openApp,
 }) => {
-  const listUnread = () => server.runQuery('select body from messages where read_at is null');
+  const getUnreadRows = () => server.runQuery('select body from messages where read_at is null');
   await insertMessages(server, 35);
   const page = await openApp(mia);
   await openConversation(page, 'lena');
-  await expect.poll(listUnread).toEqual([]);
+  await expect.poll(getUnreadRows).toEqual([]);
   await scrollUpTo(getReceivedText(page, 'Message 0'));
 
   await sendApiMessage(api, lena, mia, { body: 'One more thing' });
   const newMessagesButton = page.getByRole('button', { name: 'New messages' });
   await expect(newMessagesButton).toBeVisible();
-  expect(await listUnread()).toEqual([{ body: 'One more thing' }]);
+  expect(await getUnreadRows()).toEqual([{ body: 'One more thing' }]);
   await newMessagesButton.tap();
 
   await expect(getReceivedText(page, 'One more thing')).toBeInViewport();
-  await expect.poll(listUnread).toEqual([]);
+  await expect.poll(getUnreadRows).toEqual([]);
 });
 
 test("a look shared from the feed opens from the recipient's banner", async ({ api, openApp }) => {
@@ -236,11 +237,12 @@ test('a received message can be reported', async ({ server, openApp }) => {
 test('a block from the conversation closes it on both devices', async ({ openApp }) => {
   const { miaPage, lenaPage } = await openOnBothDevices(openApp);
 
-  await miaPage.getByRole('button', { name: 'More options' }).tap();
-  await miaPage.getByRole('button', { name: 'Block @lena' }).tap();
+  await chooseSafetyOption(miaPage, 'Block @lena');
   await miaPage.getByRole('button', { name: 'Block', exact: true }).tap();
 
   await expect(miaPage.getByRole('button', { name: 'Start a conversation' })).toBeVisible();
+  await expect(miaPage.getByRole('heading', { name: 'Messages', exact: true })).toBeVisible();
+  await expect(miaPage.getByText('@lena', { exact: true })).toHaveCount(0);
   await expect(
     lenaPage.getByRole('heading', { name: "This account isn't available" }),
   ).toBeVisible();

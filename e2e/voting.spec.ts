@@ -3,7 +3,7 @@ import { getCaptionButton, getLookPhoto, getVoteButton } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { swipeCard } from './support/touch';
 
-const END_TITLE = "You've seen everything new";
+const EMPTY_FEED_TITLE = "You've seen everything new";
 
 const VOTES_IN_ORDER_QUERY = `
   select looks.caption, votes.value
@@ -26,7 +26,7 @@ test('a right swipe adds a THING to the look and its creator, and removes the ca
   const profile = await api.sendRequest<Profile>(creator, 'GET', `/users/${creator.id}`);
   expect(profile.thingScore).toBe(1);
   await page.reload();
-  await expect(page.getByText(END_TITLE)).toBeVisible();
+  await expect(page.getByText(EMPTY_FEED_TITLE)).toBeVisible();
 });
 
 test('a left swipe on Look detail changes a THING vote to NOTHING', async ({ api, openApp }) => {
