@@ -77,11 +77,11 @@ test('a comment that was missed while disconnected appears once after reconnecti
   const page = await openApp(await api.createUser('mia'));
   const sockets: WebSocketRoute[] = [];
   let isSocketReachable = true;
-  let refusedConnectionCount = 0;
+  let resumeConnection: (() => void) | undefined;
   await page.routeWebSocket(/socket\.io/, async (socket) => {
-    if (isSocketReachable) return sockets.push(socket.connectToServer());
-    refusedConnectionCount += 1;
-    await socket.close();
+    // Closing a routed socket emits no error, so Socket.IO would wait for its 20 s connect timeout.
+    if (!isSocketReachable) await new Promise<void>((resolve) => (resumeConnection = resolve));
+    sockets.push(socket.connectToServer());
   });
   await page.reload();
   await openComments(page);
@@ -92,9 +92,10 @@ test('a comment that was missed while disconnected appears once after reconnecti
   isSocketReachable = false;
   await Promise.all(sockets.map((socket) => socket.close()));
   await postComment(api, creator, look.id, 'Missed');
-  await expect.poll(() => refusedConnectionCount).toBeGreaterThan(0);
+  await expect.poll(() => resumeConnection).toBeDefined();
   await expect(page.getByText('Missed')).toBeHidden();
   isSocketReachable = true;
+  resumeConnection!();
 
   await expect(page.getByText('Missed')).toBeVisible();
   await postComment(api, creator, look.id, 'After');
