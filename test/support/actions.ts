@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 
 /** Waits until the control is on the screen and enabled, then presses it. */
 export async function pressControl(role: Role, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
+  await userEvent.press(screen.getByRole(role, { name }));
 }
 
 export async function pressButton(name: string | RegExp) {

@@ -11,6 +11,7 @@ import { radii, sizes, spacing } from '../../styles/spacing';
 import { countCharacters } from '../../utils/text';
 import { AppTextInput } from '../common/AppTextInput';
 import { CharacterCounter } from '../common/CharacterCounter';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { ErrorText } from '../common/ErrorText';
 import { IconButton } from '../common/IconButton';
 import { PermissionNotice } from '../common/PermissionNotice';
@@ -92,7 +93,9 @@ export function ComposerInput({
           )}
         </View>
         {characterCount === 0 || isRecorderBusy ? (
-          <RecordButton recorder={recorder} {...recordGesture} />
+          <DoubleTapGuard>
+            <RecordButton recorder={recorder} {...recordGesture} />
+          </DoubleTapGuard>
         ) : (
           <IconButton
             icon={PaperPlaneRightIcon}

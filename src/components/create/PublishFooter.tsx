@@ -4,6 +4,7 @@ import type { ResolvedDraftPhoto } from '../../hooks/useLookDraft';
 import { removeDraftPhoto } from '../../stores/lookDraftStore';
 import { usePublishStore } from '../../stores/publishStore';
 import { Button } from '../common/Button';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { describePublishFailure } from './publishFailure';
@@ -20,7 +21,9 @@ export function PublishFooter({ photos, onPublish }: Props) {
   if (!failure) {
     return (
       <ScreenFooter>
-        <Button label="Publish" onPress={onPublish} />
+        <DoubleTapGuard>
+          <Button label="Publish" onPress={onPublish} />
+        </DoubleTapGuard>
       </ScreenFooter>
     );
   }

@@ -9,6 +9,7 @@ import { getGroupTitle } from '../../utils/moderationLabels';
 import { REASON_LABELS } from '../../utils/reportLabels';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { Evidence } from './Evidence';
 import { ModerationActionButton } from './ModerationActionButton';
 import { ModerationHistory } from './ModerationHistory';
@@ -17,9 +18,11 @@ import { ReportSummary } from './ReportSummary';
 
 type Props = {
   group: ReportGroup;
+  /** Changes when the card moves up to where a resolved one was. */
+  listIndex: number;
 };
 
-export function ReportCard({ group }: Props) {
+export function ReportCard({ group, listIndex }: Props) {
   const sheet = useDisclosure();
   const { preview } = group;
   const hasExcerpt = preview !== null && preview.kind !== 'voice';
@@ -45,11 +48,11 @@ export function ReportCard({ group }: Props) {
       </View>
       {group.history.length > 0 && <ModerationHistory entries={group.history} />}
       {group.availableActions.length > 0 && (
-        <View style={styles.row}>
+        <DoubleTapGuard key={listIndex} style={styles.row}>
           {group.availableActions.map((action) => (
             <ModerationActionButton key={action} group={group} action={action} />
           ))}
-        </View>
+        </DoubleTapGuard>
       )}
       {sheet.isOpen && <ReportDetailSheet group={group} onClose={sheet.close} />}
     </View>

@@ -37,7 +37,9 @@ export function ReportGroupList({ state, query }: Props) {
       query={query}
       keyExtractor={(group) => group.targetId}
       // Without the key, a recycled card would keep its open confirmation for another target.
-      renderItem={({ item }) => <ReportCard key={item.targetId} group={item} />}
+      renderItem={({ item, index }) => (
+        <ReportCard key={item.targetId} group={item} listIndex={index} />
+      )}
       skeleton={
         <SkeletonGroup style={styles.skeleton}>
           <Skeleton style={styles.skeletonCard} />
