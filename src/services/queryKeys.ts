@@ -1,7 +1,7 @@
 /** Query keys. A key is also a prefix: refreshing `lookLists` refreshes every grid of looks. */
 export const queryKeys = {
-  looks: ['looks'],
   look: (lookId: string) => ['looks', lookId],
+  swipedLooks: ['swipedLooks'],
   /** Holds a look from its swipe until the server has answered the vote. */
   swipedLook: (lookId: string) => ['swipedLooks', lookId],
   tagStats: (lookId: string) => ['looks', lookId, 'tagStats'],

@@ -18,6 +18,7 @@ export async function startQueryPersistence(userId: string): Promise<void> {
   const persistedKeys = [
     queryKeys.profile(userId),
     queryKeys.userLooks(userId),
+    queryKeys.swipedLooks,
     queryKeys.collections,
     queryKeys.conversationList,
     queryKeys.unreadCounts,

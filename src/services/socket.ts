@@ -53,6 +53,8 @@ export function connectSocket(token: string, onRejected: () => void): () => void
   }
 
   function handleConnect(): void {
+    // NetInfo misses a short outage, so a reconnection refreshes what a return to the app does.
+    if (failureCount > 0) focusManager.onFocus();
     failureCount = 0;
   }
 

@@ -3,7 +3,7 @@ import { uploadMedia } from '../services/api/mediaApi';
 import { getAppServices } from '../services/appServices';
 import { queryClient } from '../services/queryClient';
 import type { ProfileValues } from '../utils/accountSchemas';
-import { updateSessionUser } from './sessionStore';
+import { refreshSessionUser, updateSessionUser } from './sessionStore';
 import { saveUserFile } from './userFiles';
 
 async function uploadAvatar(photoUri: string): Promise<string> {
@@ -17,7 +17,13 @@ async function uploadAvatar(photoUri: string): Promise<string> {
 
 export async function saveProfile({ newAvatarUri, ...profile }: ProfileValues): Promise<void> {
   const avatarMediaId = newAvatarUri && (await uploadAvatar(newAvatarUri));
-  await updateSessionUser(await updateProfile({ ...profile, avatarMediaId }));
+  try {
+    await updateSessionUser(await updateProfile({ ...profile, avatarMediaId }));
+  } catch (error) {
+    // A request whose response was lost has still changed the profile.
+    void refreshSessionUser();
+    throw error;
+  }
   // Looks, comments, lists and leaderboards all embed the handle and the avatar.
   void queryClient.invalidateQueries();
 }

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { addUser } from '../api/records';
-import { getRequests } from '../api/requests';
+import { failNextRequest, getRequests } from '../api/requests';
 import { submitCredentials } from '../support/accounts';
+import { pressButton } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 
 it('sends the password untrimmed', async () => {
@@ -31,7 +32,18 @@ it('shows a taken address beside its field', async () => {
   const { email } = addUser();
   await renderApp();
 
-  await submitCredentials('Create account', email);
+  await submitCredentials('Create account', email, 'another password');
 
   expect(await screen.findByHintText(/already has an account/)).toHaveDisplayValue(email);
+});
+
+it('continues to Profile setup when it is repeated after a lost response', async () => {
+  await renderApp();
+  failNextRequest('POST /auth/signup', 'response_lost');
+  await submitCredentials('Create account', 'mia@example.com');
+  await screen.findByText(/needs a connection/);
+
+  await pressButton('Create account');
+
+  expect(await screen.findByText('Make it yours')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { getSocket } from '../../src/services/socket';
 import { subscribeToRoom } from '../../src/services/socketRooms';
 import { getSession, startSession } from '../../src/stores/sessionStore';
-import { addSession, addUser, userIdsByToken } from '../api/records';
+import { addLook, addSession, addUser, userIdsByToken } from '../api/records';
 import { failRequests } from '../api/requests';
 import { disconnectUser, isRoomJoined } from '../api/sockets';
 import { EMPTY_FEED_TITLE } from '../support/feed';
@@ -65,4 +65,13 @@ it('leaves a room only with its last subscriber', async () => {
 
   unsubscribeSecond();
   await waitFor(() => expect(isRoomJoined('look:shared')).toBe(false));
+});
+
+it('refreshes the feed after a reconnection', async () => {
+  const user = await renderConnectedApp();
+  const look = addLook();
+
+  disconnectUser(user.id);
+
+  expect(await screen.findByText(look.caption)).toBeOnTheScreen();
 });

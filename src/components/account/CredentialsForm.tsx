@@ -2,8 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { hasErrorCode } from '../../services/api/apiError';
 import { logIn, signUp } from '../../services/api/authApi';
 import { startSession } from '../../stores/sessionStore';
+import type { SignUpRequest } from '../../types/api.generated';
 import { emailFormSchema, signInFormSchema, signUpFormSchema } from '../../utils/accountSchemas';
 import { Button } from '../common/Button';
 import { ErrorText } from '../common/ErrorText';
@@ -11,6 +13,16 @@ import { EmailField } from './EmailField';
 import { MagicLinkOption } from './MagicLinkOption';
 import { PasswordField } from './PasswordField';
 import { TextLink } from './TextLink';
+
+/** The account can be the user's own, also from an attempt whose response was lost. */
+async function signUpOrLogIn(credentials: SignUpRequest) {
+  try {
+    return await signUp(credentials);
+  } catch (signUpError) {
+    if (!hasErrorCode(signUpError, 'email_taken')) throw signUpError;
+    return logIn(credentials).catch(() => Promise.reject(signUpError));
+  }
+}
 
 const MODES = {
   signIn: {
@@ -21,7 +33,7 @@ const MODES = {
   },
   signUp: {
     schema: signUpFormSchema,
-    requestSession: signUp,
+    requestSession: signUpOrLogIn,
     autoComplete: 'new-password',
     submitLabel: 'Create account',
   },

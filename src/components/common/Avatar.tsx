@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
+import { useImageRetry } from '../../hooks/useImageRetry';
 import { resolveMediaUrl } from '../../services/api/apiClient';
 import { colors } from '../../styles/colors';
 import { radii } from '../../styles/spacing';
@@ -14,13 +15,17 @@ type Props = {
 };
 
 export function Avatar({ user, size }: Props) {
+  const { retryCount, handleError } = useImageRetry();
+
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
       {user.avatarUrl ? (
         <Image
+          key={retryCount}
           source={resolveMediaUrl(user.avatarUrl)}
           recyclingKey={user.avatarUrl}
           cachePolicy="memory-disk"
+          onError={handleError}
           style={StyleSheet.absoluteFill}
         />
       ) : (

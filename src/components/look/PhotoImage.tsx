@@ -1,7 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useRef, useState } from 'react';
 
-import { useResumeEffect } from '../../hooks/useResumeEffect';
+import { useImageRetry } from '../../hooks/useImageRetry';
 import { resolveMediaUrl } from '../../services/api/apiClient';
 
 const FADE_DURATION_MS = 150;
@@ -14,14 +13,7 @@ type Props = Pick<ImageProps, 'style' | 'blurRadius'> & {
 
 /** A decorative photo that fades in from its thumbhash. Its container supplies the label. */
 export function PhotoImage({ url, thumbhash, ...props }: Props) {
-  const [retryCount, setRetryCount] = useState(0);
-  const hasFailedRef = useRef(false);
-
-  // expo-image never repeats a failed download, so a new key makes it start again.
-  useResumeEffect(() => {
-    if (hasFailedRef.current) setRetryCount(retryCount + 1);
-    hasFailedRef.current = false;
-  });
+  const { retryCount, handleError } = useImageRetry();
 
   return (
     <Image
@@ -33,7 +25,7 @@ export function PhotoImage({ url, thumbhash, ...props }: Props) {
       transition={FADE_DURATION_MS}
       cachePolicy="memory-disk"
       recyclingKey={url}
-      onError={() => (hasFailedRef.current = true)}
+      onError={handleError}
       {...props}
     />
   );
