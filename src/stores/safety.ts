@@ -1,6 +1,7 @@
 import { partialMatchKey } from '@tanstack/react-query';
 import { z } from 'zod';
 
+import { hasErrorCode, isRefusal } from '../services/api/apiError';
 import { createBlock, createReport, deleteBlock } from '../services/api/safetyApi';
 import { queryClient, refreshQueries } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
@@ -49,11 +50,23 @@ export async function reportTarget(report: CreateReportRequest): Promise<void> {
   if (report.targetType === 'look') discardFeedLooks((look) => look.id === report.targetId);
 }
 
+/** Resolves to false when repeating the report would not help, which must not prevent a block. */
+async function attemptReport(report: CreateReportRequest): Promise<boolean> {
+  try {
+    await sendReport(report);
+    return true;
+  } catch (error) {
+    if (isRefusal(error) || hasErrorCode(error, 'report_limit_reached')) return false;
+    throw error;
+  }
+}
+
 /** `report` is sent first, because the block unmounts the sheet that could show its error. */
-export async function blockUser(userId: string, report?: CreateReportRequest): Promise<void> {
-  if (report) await sendReport(report);
+export async function blockUser(userId: string, report?: CreateReportRequest) {
+  const isReportRefused = report !== undefined && !(await attemptReport(report));
   await createBlock(userId);
   void removeUserContent(userId);
+  return { isReportRefused };
 }
 
 export async function unblockUser(userId: string): Promise<void> {

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useReportForm } from '../../hooks/useReportForm';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import type { ReportTarget } from '../../services/api/safetyApi';
-import { showSuccessToast } from '../../services/toast';
+import { showErrorToast, showSuccessToast } from '../../services/toast';
 import { blockUser } from '../../stores/safety';
 import type { CreateReportRequest, UserSummary } from '../../types/api.generated';
 import { TARGET_NOUNS } from '../../utils/reportLabels';
@@ -32,8 +32,12 @@ export function BlockSheet({ user, target, onBlocked, onClose }: Props) {
   const form = useReportForm(target.targetId);
   const block = useMutation({
     mutationFn: (report?: CreateReportRequest) => blockUser(user.id, report),
-    onSuccess: () => {
-      showSuccessToast(`Blocked @${user.handle}`);
+    onSuccess: ({ isReportRefused }) => {
+      if (isReportRefused)
+        showErrorToast(
+          `Blocked @${user.handle}, but your report wasn't sent. You can report them later from Blocked users.`,
+        );
+      else showSuccessToast(`Blocked @${user.handle}`);
       onClose();
       onBlocked?.();
     },
@@ -47,9 +51,8 @@ export function BlockSheet({ user, target, onBlocked, onClose }: Props) {
   return (
     <Sheet title={`Block @${user.handle}?`} onClose={onClose}>
       <AppText color="textSecondary">
-        {
-          "You won't see each other's looks, comments or messages, and any follow between you is removed. You can unblock them in Settings."
-        }
+        You won't see each other's looks, comments or messages, and any follow between you is
+        removed. You can unblock them in Settings.
       </AppText>
       <MenuGroup>
         <AppPressable

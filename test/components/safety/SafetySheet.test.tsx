@@ -100,6 +100,19 @@ describe('blocking a creator', () => {
     ]);
   });
 
+  it('blocks although the report limit is reached', async () => {
+    await renderTwoCards();
+    await chooseMenuItem('Block @lena');
+    await pressControl('checkbox', 'Also report this look');
+    await pressControl('radio', 'Spam');
+    failNextRequest('POST /reports', { status: 429, code: 'report_limit_reached' });
+
+    await pressButton('Block and report');
+
+    await screen.findByText(/your report wasn't sent/);
+    expect(getRequests('PUT /users/{id}/block')).toHaveLength(1);
+  });
+
   it('keeps no cached copy of the look that was open', async () => {
     const { look } = await renderTwoCards();
     const route = { name: 'LookDetail', params: { lookId: look.id } } as const;
