@@ -19,6 +19,7 @@ export const colors = {
   backdrop: 'rgba(28, 26, 23, 0.42)',
   photoOverlayDark: 'rgba(28, 26, 23, 0.55)',
   photoOverlayFaint: 'rgba(28, 26, 23, 0.22)',
+  photoOverlayGray: 'rgba(140, 135, 125, 0.55)',
   photoOverlayLight: 'rgba(255, 255, 255, 0.5)',
   transparent: 'rgba(28, 26, 23, 0)',
 } as const;

@@ -44,6 +44,8 @@ export function Button({
   style,
 }: Props) {
   const { background, content } = VARIANTS[variant];
+  // The spinner replaces the icon or else covers the label, so that the width never changes.
+  const isLabelCovered = isLoading && !ButtonIcon;
 
   return (
     <AppPressable
@@ -60,7 +62,13 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {isLoading && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors[content]}
+          style={isLabelCovered && StyleSheet.absoluteFill}
+        />
+      )}
       {!isLoading && ButtonIcon && (
         <ButtonIcon
           size={size === 'regular' ? 20 : 18}
@@ -68,7 +76,10 @@ export function Button({
           color={colors[content]}
         />
       )}
-      <ControlText variant={size === 'regular' ? 'button' : 'bodyStrong'} color={content}>
+      <ControlText
+        variant={size === 'regular' ? 'button' : 'bodyStrong'}
+        color={isLabelCovered ? 'transparent' : content}
+      >
         {label}
       </ControlText>
     </AppPressable>

@@ -1,6 +1,7 @@
 import type { Icon } from 'phosphor-react-native';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors } from '../../styles/colors';
 
 type Props = {
@@ -8,8 +9,10 @@ type Props = {
 };
 
 export function CardsIllustration({ icon: CardIcon }: Props) {
+  const isNarrowScreen = useIsNarrowScreen();
+
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={[styles.container, isNarrowScreen && styles.smallContainer]}>
       <View style={[styles.card, styles.leftCard]} />
       <View style={[styles.card, styles.rightCard]} />
       <View style={[styles.card, styles.frontCard]}>
@@ -21,6 +24,8 @@ export function CardsIllustration({ icon: CardIcon }: Props) {
 
 const styles = StyleSheet.create({
   container: { width: 190, height: 164, alignSelf: 'center', alignItems: 'center' },
+  // A transform does not change the layout, so the margins give back the height.
+  smallContainer: { marginVertical: -32, transform: [{ scale: 0.6 }] },
   card: { position: 'absolute', width: 104, height: 140, borderRadius: 18 },
   leftCard: {
     backgroundColor: colors.surfaceMuted,

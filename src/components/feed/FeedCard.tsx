@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { type SharedValue } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { type StackDrag, useCardScale } from '../../hooks/useCardScale';
 import { useCardSwipe } from '../../hooks/useCardSwipe';
@@ -52,6 +52,7 @@ export function FeedCard({
     swipeProgress: progress,
     stackDrag,
   });
+  const liftStyle = useAnimatedStyle(() => ({ opacity: Math.abs(progress.get()) }));
 
   return (
     <Animated.View
@@ -60,6 +61,7 @@ export function FeedCard({
     >
       <GestureDetector gesture={gesture.withTestId(`swipe-${look.id}`)}>
         <Animated.View style={[styles.card, dragStyle, fadeStyle]}>
+          <Animated.View style={[StyleSheet.absoluteFill, styles.liftShadow, liftStyle]} />
           <FeedCardContent serverLook={look} onVote={handleVote} />
           <SwipeStamps progress={progress} />
         </Animated.View>
@@ -76,4 +78,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  liftShadow: { borderRadius: radii.card, boxShadow: shadows.raised },
 });

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useLookWithPendingActions } from '../../hooks/usePendingActions';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { radii, sizes, spacing } from '../../styles/spacing';
@@ -23,6 +24,7 @@ type Props = {
 export const FeedCardContent = memo(function FeedCardContent({ serverLook, onVote }: Props) {
   const navigation = useStackNavigation();
   const look = useLookWithPendingActions(serverLook);
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <View style={styles.content}>
@@ -32,7 +34,7 @@ export const FeedCardContent = memo(function FeedCardContent({ serverLook, onVot
       </View>
       <View style={styles.actions}>
         <ProfileLink user={look.creator} style={styles.creator}>
-          <Avatar user={look.creator} size={34} />
+          {!isNarrowScreen && <Avatar user={look.creator} size={34} />}
           <ControlText variant="bodyStrong">@{look.creator.handle}</ControlText>
         </ProfileLink>
         <LookActions look={look} />

@@ -1,6 +1,7 @@
 import { StarFourIcon } from 'phosphor-react-native/src/icons/StarFour';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useProfile } from '../../queries/profiles';
 import { colors } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/spacing';
@@ -21,14 +22,17 @@ type Props = {
 
 export function LookDetailHeader({ look, isOwnLook }: Props) {
   const { creator } = look;
-  const { data: profile } = useProfile(creator.id);
+  const isNarrowScreen = useIsNarrowScreen();
+  const { data: profile, isError } = useProfile(creator.id);
+  // Offline the follow state can be unknown, and following twice changes nothing.
+  const followTarget = profile ?? (isError && { ...creator, isFollowing: false });
   const scoreText = profile && `${formatCount(profile.thingScore)} THING score`;
 
   const actions = isOwnLook ? (
     <OwnLookMenuButton look={look} />
   ) : (
     <>
-      {profile && <FollowButton profile={profile} />}
+      {followTarget && <FollowButton profile={followTarget} />}
       <LookSafetyButton look={look} />
     </>
   );
@@ -36,7 +40,7 @@ export function LookDetailHeader({ look, isOwnLook }: Props) {
   return (
     <ScreenHeader actions={actions}>
       <ProfileLink user={creator} style={styles.creator}>
-        <Avatar user={creator} size={36} />
+        {!isNarrowScreen && <Avatar user={creator} size={36} />}
         <View style={styles.names}>
           <ControlText variant="bodyStrong">@{creator.handle}</ControlText>
           {!!scoreText && (

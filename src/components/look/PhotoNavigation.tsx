@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     flex: 1,
     height: 3,
     borderRadius: radii.round,
-    backgroundColor: colors.photoOverlayFaint,
+    backgroundColor: colors.photoOverlayGray,
   },
   currentSegment: { backgroundColor: colors.surface },
   step: {

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { withSpring } from 'react-native-reanimated';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { RETURN_SPRING, useSwipeGesture } from '../../hooks/useSwipeGesture';
 import { PHOTO_ASPECT_RATIO, radii } from '../../styles/spacing';
@@ -26,6 +27,7 @@ type Props = {
 /** The photos on Look detail, where a swipe votes and springs back. */
 export function SwipeablePhotos({ look, onVote }: Props) {
   const [size, handleLayout] = useLayoutSize();
+  const isNarrowScreen = useIsNarrowScreen();
   const { gesture, dragStyle, progress } = useSwipeGesture({
     width: size?.width ?? Infinity,
     isEnabled: onVote !== undefined,
@@ -34,7 +36,10 @@ export function SwipeablePhotos({ look, onVote }: Props) {
   });
 
   return (
-    <View onLayout={handleLayout} style={styles.container}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.container, isNarrowScreen && styles.shortContainer]}
+    >
       <GestureDetector
         gesture={gesture
           .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
@@ -52,5 +57,7 @@ export function SwipeablePhotos({ look, onVote }: Props) {
 
 const styles = StyleSheet.create({
   container: { zIndex: 1, aspectRatio: PHOTO_ASPECT_RATIO },
+  // Keeps the vote buttons above the composer.
+  shortContainer: { aspectRatio: 5 / 6 },
   photos: { flex: 1, overflow: 'hidden', borderRadius: radii.card },
 });

@@ -3,6 +3,7 @@ import { StarFourIcon } from 'phosphor-react-native/src/icons/StarFour';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/spacing';
 import type { VoteValue } from '../../types/api.generated';
@@ -36,6 +37,7 @@ export function VoteButton({ value, onVote, count, viewerVote = null }: Props) {
   const ButtonIcon = isSelected ? CheckIcon : ValueIcon;
   const verdict = value.toUpperCase();
   const hasCount = count !== undefined;
+  const hasIcon = !useIsNarrowScreen() || hasCount;
   const labelParts = [
     verdict,
     hasCount && formatQuantity(count, 'vote'),
@@ -50,17 +52,18 @@ export function VoteButton({ value, onVote, count, viewerVote = null }: Props) {
       style={[
         styles.button,
         hasCount && styles.compactButton,
-        value === 'nothing' && !hasCount && styles.nothingButton,
         { backgroundColor: colors[background] },
       ]}
     >
-      <View>
-        <ButtonIcon
-          size={hasCount ? 16 : 18}
-          weight={ButtonIcon === StarFourIcon ? 'fill' : 'bold'}
-          color={colors[content]}
-        />
-      </View>
+      {hasIcon && (
+        <View>
+          <ButtonIcon
+            size={hasCount ? 16 : 18}
+            weight={ButtonIcon === StarFourIcon ? 'fill' : 'bold'}
+            color={colors[content]}
+          />
+        </View>
+      )}
       <ControlText variant={hasCount ? 'label' : 'bodyStrong'} color={content}>
         {hasCount ? `${verdict} ${formatCount(count)}` : verdict}
       </ControlText>
@@ -80,6 +83,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   compactButton: { minHeight: sizes.touchTarget },
-  // On a 320-point screen an equal share of the row would truncate the longer label.
-  nothingButton: { flex: 1.2 },
 });

@@ -3,6 +3,7 @@ import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/spacing';
 import { joinDetails } from '../../utils/format';
@@ -13,6 +14,8 @@ import { Badge } from '../common/Badge';
 import { ProductThumbnail } from '../look/ProductThumbnail';
 import { ProductSheet } from './ProductSheet';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 type Props = {
   product: Product;
   creatorHandle: string;
@@ -21,7 +24,8 @@ type Props = {
 
 export function ProductRow({ product: { tag, photo }, creatorHandle, style }: Props) {
   const productSheet = useDisclosure();
-  const details = joinDetails(tag.brand, tag.priceText);
+  const isNarrowScreen = useIsNarrowScreen();
+  const details = joinDetails(tag.brand, tag.priceText?.replaceAll(' ', NO_BREAK_SPACE));
 
   return (
     <>
@@ -38,7 +42,7 @@ export function ProductRow({ product: { tag, photo }, creatorHandle, style }: Pr
           )}
         </View>
         {!!tag.couponCode && <Badge label="Code" icon={TicketIcon} />}
-        <CaretRightIcon size={18} color={colors.text} />
+        {!isNarrowScreen && <CaretRightIcon size={18} color={colors.text} />}
       </AppPressable>
       {productSheet.isOpen && (
         <ProductSheet

@@ -2,6 +2,7 @@ import { ArrowUpRightIcon } from 'phosphor-react-native/src/icons/ArrowUpRight';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useProductActions } from '../../hooks/useProductActions';
 import { spacing } from '../../styles/spacing';
 import type { LookPhoto, ProductTag } from '../../types/api.generated';
@@ -25,10 +26,11 @@ type Props = {
 
 export function ProductSheet({ tag, photo, creatorHandle, onClose }: Props) {
   const { copyCouponCode, openShop } = useProductActions(tag);
+  const thumbnailSize = useIsNarrowScreen() ? 64 : 104;
 
   const header = (
     <View style={styles.header}>
-      <ProductThumbnail photo={photo} position={tag} size={104} />
+      <ProductThumbnail photo={photo} position={tag} size={thumbnailSize} />
       <View style={styles.details}>
         {!!tag.brand && (
           <AppText variant="bodyMedium" color="textSecondary">
