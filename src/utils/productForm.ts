@@ -68,3 +68,8 @@ export function upperCaseCouponCode(text: string): string {
 export function extractLink(text: string): string {
   return /https?:\/\/\S+/i.exec(text)?.[0] ?? text.trim();
 }
+
+/** Handles such a sentence from the system's Paste menu, and leaves typed text unchanged. */
+export function removeTextBeforeLink(text: string): string {
+  return /\shttps?:\/\/\S/i.test(text) ? extractLink(text) : text;
+}

@@ -42,11 +42,20 @@ type Props = {
   container: Size;
   /** True while its form is open, when an incomplete tag is not an error yet. */
   isSelected: boolean;
+  hasLabel: boolean;
   onPress: () => void;
   onMove: (position: Point) => void;
 };
 
-export function DraggableTag({ tag, frame, container, isSelected, onPress, onMove }: Props) {
+export function DraggableTag({
+  tag,
+  frame,
+  container,
+  isSelected,
+  hasLabel,
+  onPress,
+  onMove,
+}: Props) {
   const [dragPosition, setDragPosition] = useState<Point | null>(null);
   const point = convertPositionToPoint(dragPosition ?? tag, frame);
   const name = tag.name.trim() || 'New product';
@@ -79,7 +88,9 @@ export function DraggableTag({ tag, frame, container, isSelected, onPress, onMov
 
   return (
     <>
-      <TagLabel name={name} point={point} container={container} onPress={onPress} />
+      {(hasLabel || dragPosition) && (
+        <TagLabel name={name} point={point} container={container} onPress={onPress} />
+      )}
       <GestureDetector gesture={dragGesture}>
         <View style={[styles.dot, { left: point.x, top: point.y }]}>
           <AppPressable

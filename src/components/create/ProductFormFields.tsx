@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/spacing';
-import { type ProductFields, upperCaseCouponCode } from '../../utils/productForm';
+import {
+  type ProductFields,
+  removeTextBeforeLink,
+  upperCaseCouponCode,
+} from '../../utils/productForm';
 import { FormTextField } from '../common/FormTextField';
 import { PasteLinkButton } from './PasteLinkButton';
 
@@ -30,6 +34,7 @@ export function ProductFormFields({ form: { control, setFocus, setValue }, onSub
         label="Link"
         placeholder="https://"
         keyboardType="url"
+        transformText={removeTextBeforeLink}
         autoCapitalize="none"
         autoCorrect={false}
         trailing={

@@ -10,6 +10,9 @@ import { PhotoPreview } from './PhotoPreview';
 
 const MAX_TAP_DISTANCE = 12;
 
+/** With more tags than this, their labels would cover the outfit. */
+const MAX_LABEL_COUNT = 4;
+
 type Props = {
   photo: EditablePhoto;
   container: Size;
@@ -42,6 +45,7 @@ export function TagCanvas({ photo, container, editor }: Props) {
           frame={frame}
           container={container}
           isSelected={tag.id === editor.selectedTag?.id}
+          hasLabel={photo.tags.length <= MAX_LABEL_COUNT}
           onPress={() => editor.selectTag(tag.id)}
           onMove={(position) => editor.updateTag(tag.id, position)}
         />

@@ -32,7 +32,12 @@ export function PeopleSearch({ renderUser, autoFocus, idleContent }: Props) {
 
   return (
     <>
-      <SearchField value={text} onChangeText={setText} autoFocus={autoFocus} />
+      <SearchField
+        value={text}
+        onChangeText={setText}
+        isLoading={search.isPlaceholderData || query !== text.trim()}
+        autoFocus={autoFocus}
+      />
       {isIdle && idleContent ? (
         idleContent
       ) : (

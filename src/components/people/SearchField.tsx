@@ -1,6 +1,6 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/spacing';
@@ -12,13 +12,18 @@ const MAX_QUERY_LENGTH = 100;
 type Props = {
   value: string;
   onChangeText: (text: string) => void;
+  isLoading: boolean;
   autoFocus?: boolean;
 };
 
-export function SearchField({ value, onChangeText, autoFocus }: Props) {
+export function SearchField({ value, onChangeText, isLoading, autoFocus }: Props) {
   return (
     <View style={styles.field}>
-      <MagnifyingGlassIcon size={20} color={colors.textSecondary} />
+      {isLoading ? (
+        <ActivityIndicator aria-label="Searching" color={colors.textSecondary} />
+      ) : (
+        <MagnifyingGlassIcon size={20} color={colors.textSecondary} />
+      )}
       <AppTextInput
         role="searchbox"
         aria-label="Search people"
