@@ -16,8 +16,6 @@ const LAYERS = [
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: layer,
   from: LAYERS.slice(0, index + 1).flat(),
-  // navigationRef imports no screen, so it cannot create a cycle.
-  except: ['./navigationRef.ts'],
   message: 'A layer must not import from a higher one. See LAYERS in eslint.config.js.',
 }));
 

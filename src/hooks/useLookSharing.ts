@@ -2,9 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { hasErrorCode } from '../services/api/apiError';
 import { getErrorMessage } from '../services/api/errorMessages';
 import { openConversation } from '../services/api/messagesApi';
 import { showErrorToast } from '../services/toast';
+import { revalidateCard } from '../stores/feedLoader';
 import { sendMessage } from '../stores/messageHistory';
 
 export type ShareStatus = 'sending' | 'sent' | 'failed';
@@ -29,6 +31,7 @@ export function useLookSharing(lookId: string) {
     } catch (error) {
       setStatus('failed');
       showErrorToast(getErrorMessage(error));
+      if (hasErrorCode(error, 'not_found')) void revalidateCard(lookId);
     }
   }
 

@@ -3,13 +3,8 @@ import { useCallback, useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { type OutboxItem, type Submission, useComposerStore } from '../stores/composerStore';
-import {
-  addOutboxItem,
-  type Deliver,
-  registerOpenThread,
-  removeOutboxItem,
-  sendOutboxItem,
-} from '../stores/outbox';
+import { registerOpenThread } from '../stores/openThreads';
+import { addOutboxItem, type Deliver, removeOutboxItem, sendOutboxItem } from '../stores/outbox';
 
 function isListed(item: OutboxItem, serverItems: { id: string }[] = []) {
   return serverItems.some(({ id }) => id === item.id);

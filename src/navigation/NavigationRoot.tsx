@@ -3,10 +3,10 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { CurrentUserContext } from '../hooks/useCurrentUser';
+import { navigationRef } from '../services/navigationRef';
 import { useSessionStore } from '../stores/sessionStore';
 import { useSheetStore } from '../stores/sheetStore';
 import { colors } from '../styles/colors';
-import { navigationRef } from './navigationRef';
 import { StackNavigator } from './StackNavigator';
 import { useMagicLinkNavigation } from './useMagicLinkNavigation';
 

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { subscribeToMagicLinks } from '../services/deepLinks';
+import { navigationRef } from '../services/navigationRef';
 import { useVerificationStore, type Verification } from '../stores/verificationStore';
-import { navigationRef } from './navigationRef';
 
 const VERIFICATION_SCREENS = ['MagicRequest', 'MagicCode', 'MagicLink', 'SetPassword'];
 

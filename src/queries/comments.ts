@@ -2,8 +2,9 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useSocketEvent } from '../hooks/useSocketEvent';
 import { useSocketRoom } from '../hooks/useSocketRoom';
+import { isRefusal } from '../services/api/apiError';
 import { createComment, deleteComment, getCommentPage } from '../services/api/commentsApi';
-import { queryClient, refreshQueries } from '../services/queryClient';
+import { queryClient, refreshQueries, scheduleRefresh } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import { updateCachedLook } from '../stores/lookCache';
 import { stopClip } from '../stores/playbackStore';
@@ -46,7 +47,8 @@ function addCachedComment(comment: Comment): void {
   if (commentCount !== undefined) setCommentCount(lookId, commentCount + 1);
   updateCachedPages(lookId, (items, pageIndex) => (pageIndex === 0 ? [comment, ...items] : items));
   // A request that is in flight would replace the pages with ones that lack the comment.
-  if (!state?.data || state.fetchStatus === 'fetching') void refreshQueries(queryKey);
+  if (!state?.data) void scheduleRefresh(queryKey);
+  else if (state.fetchStatus === 'fetching') void refreshQueries(queryKey);
 }
 
 /** The refetch corrects the count, and the replies that quoted the comment. */
@@ -58,7 +60,7 @@ function removeCachedComment(lookId: string, commentId: string): void {
 
 /** A look's comments, newest first, kept current through the socket. */
 export function useComments(lookId: string) {
-  useSocketRoom('look', lookId, () => void refreshQueries(queryKeys.comments(lookId)));
+  useSocketRoom('look', lookId, () => void scheduleRefresh(queryKeys.comments(lookId)));
   useSocketEvent('comment:new', (comment) => {
     if (comment.lookId === lookId) addCachedComment(comment);
   });
@@ -77,7 +79,13 @@ export function useCommentCount(lookId: string): number | undefined {
 }
 
 export async function postComment(lookId: string, request: CreateCommentRequest): Promise<void> {
-  addCachedComment(await createComment(lookId, request));
+  try {
+    addCachedComment(await createComment(lookId, request));
+  } catch (error) {
+    // No event reports that the look was deleted or hidden.
+    if (isRefusal(error)) void refreshQueries(queryKeys.comments(lookId), queryKeys.look(lookId));
+    throw error;
+  }
 }
 
 export async function removeComment({ id, lookId }: Comment): Promise<void> {

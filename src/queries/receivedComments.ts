@@ -23,19 +23,26 @@ export function useReceivedComments() {
   });
   const isScreenVisible = useIsScreenVisible();
   // Marking during a refetch could clear comments before they have been listed as unread.
-  const unreadComment = query.isFetching ? undefined : query.data?.find(({ readAt }) => !readAt);
-  const hasUnread = unreadComment !== undefined;
+  const comments = query.isFetching ? [] : (query.data ?? []);
+  const hasUnread = comments.some(({ readAt }) => !readAt);
 
-  // Marking covers all comments, so only this visit can have set a later `readAt` than this.
-  const [unreadSince, setUnreadSince] = useState<string>();
-  if (unreadComment && !unreadSince) setUnreadSince(unreadComment.createdAt);
+  // A `readAt` later than every time on the first page was set by this visit.
+  const [visitStartTime, setVisitStartTime] = useState<string>();
+  if (hasUnread && !visitStartTime) {
+    setVisitStartTime(
+      comments
+        .map(({ readAt, createdAt }) => readAt ?? createdAt)
+        .sort()
+        .at(-1),
+    );
+  }
 
   useEffect(() => {
     if (isScreenVisible && hasUnread) markRead();
   }, [isScreenVisible, hasUnread, markRead]);
 
   function isUnread({ readAt }: ReceivedComment): boolean {
-    return !readAt || (unreadSince !== undefined && readAt >= unreadSince);
+    return !readAt || (visitStartTime !== undefined && readAt > visitStartTime);
   }
 
   return { query, isUnread };

@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 
 import { countUnreadConversations } from '../services/api/messagesApi';
 import { getReceivedCommentPage } from '../services/api/receivedCommentsApi';
-import { refreshQueries } from '../services/queryClient';
+import { refreshQueries, scheduleRefresh } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 
 const UNREAD_CONVERSATIONS_KEY = [...queryKeys.unreadCounts, 'conversations'];
 export const COMMENT_SUMMARY_KEY = [...queryKeys.unreadCounts, 'comments'];
 
 export function refreshInbox(): void {
-  void refreshQueries(queryKeys.conversationList, UNREAD_CONVERSATIONS_KEY);
+  void scheduleRefresh(queryKeys.conversationList, UNREAD_CONVERSATIONS_KEY);
 }
 
 export function refreshUnreadCounts(): void {

@@ -2,17 +2,12 @@ import { StackActions } from '@react-navigation/native';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { navigationRef } from '../navigation/navigationRef';
 import type { PushPayload } from '../types/socketEvents';
+import { navigationRef } from './navigationRef';
 
 const VISIBILITY_MS = 5_000;
 
 export type BannerContent = { payload: PushPayload; recipientId: string };
-
-function isConversationInView(conversationId: string): boolean {
-  const route = navigationRef.getCurrentRoute();
-  return route?.name === 'Conversation' && route.params.conversationId === conversationId;
-}
 
 function createTargetAction({ target, actor }: PushPayload) {
   switch (target.kind) {
@@ -25,11 +20,8 @@ function createTargetAction({ target, actor }: PushPayload) {
   }
 }
 
-/** Shows a banner that opens the notification's target, unless that conversation is in view. */
+/** Shows a banner that opens the notification's target. */
 export function showNotificationBanner(payload: PushPayload, recipientId: string): void {
-  const { title, body, target } = payload;
-  if (target.kind === 'message' && isConversationInView(target.conversationId)) return;
-
   Toast.show({
     type: 'notification',
     props: { payload, recipientId } satisfies BannerContent,
@@ -41,5 +33,5 @@ export function showNotificationBanner(payload: PushPayload, recipientId: string
       navigationRef.dispatch(createTargetAction(payload));
     },
   });
-  AccessibilityInfo.announceForAccessibility(`${title}: ${body}`);
+  AccessibilityInfo.announceForAccessibility(`${payload.title}: ${payload.body}`);
 }

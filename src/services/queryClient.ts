@@ -1,7 +1,7 @@
 import { onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { isRefusal } from './api/apiError';
+import { isRefusal, isTimeout } from './api/apiError';
 
 const STALE_TIME_MS = 5_000;
 
@@ -14,7 +14,7 @@ export const queryClient = new QueryClient({
       staleTime: STALE_TIME_MS,
       gcTime: millisecondsInDay,
       retry: (failureCount, error) =>
-        failureCount < 1 && onlineManager.isOnline() && !isRefusal(error),
+        failureCount < 1 && onlineManager.isOnline() && !isRefusal(error) && !isTimeout(error),
     },
     mutations: { networkMode: 'always' },
   },
@@ -27,6 +27,20 @@ export async function refreshQueries(...queryKeys: QueryKey[]): Promise<void> {
       // Invalidation alone would keep a first load that started before the change.
       await queryClient.cancelQueries({ queryKey });
       await queryClient.invalidateQueries({ queryKey });
+    }),
+  );
+}
+
+/**
+ * For socket events, which can arrive faster than responses. Requests in flight finish first, and
+ * all calls that waited for them share one refetch.
+ */
+export async function scheduleRefresh(...queryKeys: QueryKey[]): Promise<void> {
+  const options = { cancelRefetch: false };
+  await Promise.all(
+    queryKeys.map(async (queryKey) => {
+      await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, options);
+      await queryClient.invalidateQueries({ queryKey }, options);
     }),
   );
 }

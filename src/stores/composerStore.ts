@@ -63,8 +63,7 @@ export function updateComposerDraft(threadKey: string, changes: Partial<Draft>):
 
 /** Removes the quote of a reply that has no text and no clip. */
 export function cancelEmptyReply(threadKey: string): void {
-  const draft = useComposerStore.getState().drafts[threadKey];
-  if (draft && !draft.text && !draft.clip) updateComposerDraft(threadKey, { quote: null });
+  if (!hasComposerDraft(threadKey)) updateComposerDraft(threadKey, { quote: null });
 }
 
 export async function discardDraftClip(threadKey: string, clip: RecordedClip): Promise<void> {
@@ -82,6 +81,10 @@ function hasContent({ text, clip }: Draft = EMPTY_DRAFT): boolean {
   return text.trim() !== '' || clip !== null;
 }
 
+export function hasComposerDraft(threadKey: string): boolean {
+  return hasContent(useComposerStore.getState().drafts[threadKey]);
+}
+
 export function useHasUnsentContent(threadKey: string): boolean {
   return useComposerStore(
     ({ drafts, outbox }) =>
@@ -89,7 +92,7 @@ export function useHasUnsentContent(threadKey: string): boolean {
   );
 }
 
-export function hasComposerDrafts(): boolean {
+export function hasUnsentComposerData(): boolean {
   const { drafts, outbox } = useComposerStore.getState();
   return outbox.length > 0 || Object.values(drafts).some(hasContent);
 }

@@ -74,7 +74,7 @@ async function loadPage(mode: FeedMode, keptCardCount: number): Promise<void> {
 }
 
 /** Removes a card whose look was deleted, hidden or voted on elsewhere, and updates any other. */
-async function revalidateCard(lookId: string): Promise<void> {
+export async function revalidateCard(lookId: string): Promise<void> {
   const removeCard = () => removeFeedLooks((look) => look.id === lookId);
   try {
     const look = await getLook(lookId);

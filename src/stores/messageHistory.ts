@@ -1,5 +1,6 @@
+import { isRefusal } from '../services/api/apiError';
 import { createMessage, getMessagePage } from '../services/api/messagesApi';
-import { queryClient, refreshQueries } from '../services/queryClient';
+import { queryClient, refreshQueries, scheduleRefresh } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import type { Message, MessagePage, SendMessageRequest } from '../types/api.generated';
 import type { ReadReceipt } from '../types/socketEvents';
@@ -71,7 +72,7 @@ export function cacheMessage(message: Message): void {
     updateCachedHistory(conversationId, (items) => ({ items: mergeMessages(items, [message]) }));
   } else {
     // A first load that is in progress may have started before this message existed.
-    void refreshQueries(queryKeys.messages(conversationId));
+    void scheduleRefresh(queryKeys.messages(conversationId));
   }
 }
 
@@ -84,7 +85,14 @@ export function applyReadReceipt({ conversationId, readerId, readUntil, readAt }
 }
 
 export async function sendMessage(conversationId: string, request: SendMessageRequest) {
-  cacheMessage(await createMessage(conversationId, request));
+  try {
+    cacheMessage(await createMessage(conversationId, request));
+  } catch (error) {
+    // No event reports that the recipient was suspended or deleted.
+    if (isRefusal(error))
+      void refreshQueries(queryKeys.conversations, queryKeys.messages(conversationId));
+    throw error;
+  }
   void refreshQueries(queryKeys.conversationList);
   requestNotificationPermission();
 }

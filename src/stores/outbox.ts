@@ -13,6 +13,7 @@ import {
   type Submission,
   useComposerStore,
 } from './composerStore';
+import { isThreadOpen } from './openThreads';
 
 export type DeliveryRequest =
   | { id: string; kind: 'text'; body: string }
@@ -25,15 +26,6 @@ export type Deliver = (request: DeliveryRequest, quotedId?: string) => Promise<u
 export const useSendingStore = create<{ itemIds: string[] }>(() => ({ itemIds: [] }));
 
 const lastDeliveryByThread = new Map<string, Promise<void>>();
-
-/** A key repeats when its thread is open on several screens. */
-const openThreadKeys: string[] = [];
-
-/** Suppresses failure toasts for a thread that shows its own, until the result is called. */
-export function registerOpenThread(threadKey: string): () => void {
-  openThreadKeys.push(threadKey);
-  return () => openThreadKeys.splice(openThreadKeys.indexOf(threadKey), 1);
-}
 
 function findItem(itemId: string): OutboxItem | undefined {
   return useComposerStore.getState().outbox.find(({ id }) => id === itemId);
@@ -63,9 +55,12 @@ export async function discardThread(threadKey: string): Promise<void> {
 }
 
 function recordFailure(itemId: string, error: unknown): void {
-  updateItem(itemId, { errorMessage: getErrorMessage(error) });
+  const errorMessage = hasErrorCode(error, 'network_error')
+    ? 'Sending needs a connection.'
+    : getErrorMessage(error);
+  updateItem(itemId, { errorMessage });
   const item = findItem(itemId);
-  if (!item || openThreadKeys.includes(item.threadKey)) return;
+  if (!item || isThreadOpen(item.threadKey)) return;
   const { contentName } = parseThreadKey(item.threadKey);
   showErrorToast(`Your ${contentName} wasn't sent. Retry it from Messages.`);
 }

@@ -3,10 +3,10 @@ import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audi
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
-import { navigationRef } from '../navigation/navigationRef';
 import { resolveMediaUrl } from '../services/api/apiClient';
 import { getAppServices } from '../services/appServices';
 import { acquireAudioSession, releaseAudioSession } from '../services/audio/audioSession';
+import { navigationRef } from '../services/navigationRef';
 import { showErrorToast } from '../services/toast';
 import { getProtectedMediaSource } from './protectedMedia';
 import { useSessionStore } from './sessionStore';

@@ -1,9 +1,9 @@
 import { CommonActions } from '@react-navigation/native';
 import { create } from 'zustand';
 
-import { navigationRef } from '../navigation/navigationRef';
 import { hasErrorCode } from '../services/api/apiError';
 import { getLook } from '../services/api/looksApi';
+import { navigationRef } from '../services/navigationRef';
 import { queryClient } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import { showErrorToast, showSuccessToast } from '../services/toast';

@@ -14,7 +14,7 @@ import {
   type LookAction,
   type QueuedAction,
 } from '../utils/queuedActions';
-import { applyFollowToFeed, excludeRefusedLook } from './feedLoader';
+import { applyFollowToFeed, excludeRefusedLook, revalidateCard } from './feedLoader';
 import { countAddedThings, findCachedLook, setListMembership, updateCachedLook } from './lookCache';
 import { getSession } from './sessionStore';
 import { applyFollowToUserLists } from './userListCache';
@@ -82,6 +82,7 @@ export function handleRefusedAction(action: QueuedAction, error: unknown): void 
     `${isUndo ? 'Undo' : `A ${action.type}`} didn't go through. ${getErrorMessage(error)}`,
   );
   if (action.type === 'vote') excludeRefusedLook(action.lookId);
+  if (action.type === 'save') void revalidateCard(action.lookId);
   if (action.type === 'follow') void refreshQueries(queryKeys.userLists);
   refreshAffectedQueries(action);
 }

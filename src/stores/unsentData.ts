@@ -1,4 +1,4 @@
-import { hasComposerDrafts } from './composerStore';
+import { hasUnsentComposerData } from './composerStore';
 import { hasLookDraft } from './lookDraftStore';
 import { useQueueStore } from './queueStore';
 
@@ -7,6 +7,6 @@ export function listUnsentData(): string[] {
   return [
     useQueueStore.getState().entries.length > 0 && 'Unsent votes, saves or follows',
     hasLookDraft() && 'Your draft look',
-    hasComposerDrafts() && 'Unsent comments or messages',
+    hasUnsentComposerData() && 'Unsent comments or messages',
   ].filter((description) => description !== false);
 }

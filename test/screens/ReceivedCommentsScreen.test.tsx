@@ -4,9 +4,9 @@ import { addLook, addUser } from '../api/records';
 import { getRequests } from '../api/requests';
 import { addComment } from '../api/routes/comments';
 import { pressButton } from '../support/actions';
-import { sendComment } from '../support/comments';
+import { sendComment, typeComment } from '../support/comments';
 import { waitForIdleNetwork } from '../support/realtime';
-import { renderApp, restartApp } from '../support/renderApp';
+import { getCurrentRoute, renderApp, restartApp } from '../support/renderApp';
 
 async function renderReceivedComment() {
   const user = addUser();
@@ -57,4 +57,39 @@ it('shows no unread dots on the next visit', async () => {
   await screen.findByText('True to size?');
   await waitForIdleNetwork();
   expect(screen.queryByLabelText('Unread')).toBeNull();
+});
+
+it('opens the look from its thumbnail', async () => {
+  await renderReceivedComment();
+
+  await pressButton('Open the look');
+
+  expect(getCurrentRoute()?.name).toBe('LookDetail');
+});
+
+describe('with two comments on one look', () => {
+  beforeEach(async () => {
+    const user = addUser();
+    const look = addLook({ creator: user });
+    addComment(look, { author: addUser({ handle: 'ada' }), body: 'Older question' });
+    addComment(look, { body: 'Newer question' });
+    await renderApp({ user, route: { name: 'ReceivedComments' } });
+    await pressButton(/Older question/);
+  });
+
+  it('lists the opened comment first', async () => {
+    await screen.findByText('2 comments');
+
+    const bodies = screen.getAllByText(/question$/).map(({ children }) => children[0]);
+    expect(bodies.slice(0, 2)).toEqual(['Older question', 'Newer question']);
+  });
+
+  it('keeps the recipient of an unfinished reply when the other comment is opened', async () => {
+    await typeComment('They are a 38');
+    await pressButton('Close');
+
+    await pressButton(/Newer question/);
+
+    expect(await screen.findByText('Replying to @ada')).toBeOnTheScreen();
+  });
 });

@@ -4,8 +4,8 @@ import { act, cleanupAsync, render, waitFor } from '@testing-library/react-nativ
 import { DeviceEventEmitter } from 'react-native';
 
 import { App } from '../../App';
-import { navigationRef } from '../../src/navigation/navigationRef';
 import { secureTokenStorage } from '../../src/services/device/secureTokenStorage';
+import { navigationRef } from '../../src/services/navigationRef';
 import { storeUser } from '../../src/services/sessionStorage';
 import { clearSession, useSessionStore } from '../../src/stores/sessionStore';
 import type { CurrentUser } from '../../src/types/api.generated';

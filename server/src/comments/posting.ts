@@ -7,7 +7,7 @@ import { isCommentVisible } from '../visibility/conditions.js';
 import { lockVisibleLook } from '../visibility/queries.js';
 import { broadcastNewComment, type CommentAudience } from './broadcasts.js';
 import { getComment } from './queries.js';
-import { addRecipients } from './receivedComments.js';
+import { addRecipients, markCommentRead } from './receivedComments.js';
 import type { Comment, CreateCommentRequest } from './schemas.js';
 
 type NewComment = CreateCommentRequest & { authorId: string; lookId: string };
@@ -59,6 +59,8 @@ async function insertComment(
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError(409, 'id_conflict', `id ${id} is already in use`));
+
+  if (quotedComment) await markCommentRead(transaction, authorId, quotedComment.id);
 
   const addressedUserIds = quotedComment ? [creatorId, quotedComment.authorId] : [creatorId];
   const recipientIds = await addRecipients(transaction, id, addressedUserIds);

@@ -73,11 +73,18 @@ export async function getReceivedCommentPage(db: Database, userId: string, pageQ
   return { ...page, unreadCount: await countUnreadComments(db, userId) };
 }
 
-export async function markReceivedCommentsRead(db: Database, userId: string) {
-  await db
+function buildMarkReadQuery(db: Database, userId: string) {
+  return db
     .updateTable('receivedComments')
     .set({ readAt: sql`now()` })
     .where('recipientId', '=', userId)
-    .where('readAt', 'is', null)
-    .execute();
+    .where('readAt', 'is', null);
+}
+
+export async function markReceivedCommentsRead(db: Database, userId: string) {
+  await buildMarkReadQuery(db, userId).execute();
+}
+
+export async function markCommentRead(db: Database, userId: string, commentId: string) {
+  await buildMarkReadQuery(db, userId).where('commentId', '=', commentId).execute();
 }

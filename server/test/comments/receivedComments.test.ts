@@ -45,6 +45,16 @@ describe('GET /me/received-comments', () => {
     expect((await getReceivedComments(creator)).items).toHaveLength(1);
   });
 
+  it('counts a comment as read once its recipient has replied to it', async () => {
+    const { creator, author, lookId } = await createCommentThread();
+    const { id } = await createTestComment(author, lookId);
+    await createTestComment(author, lookId);
+
+    await createTestComment(creator, lookId, { replyToCommentId: id });
+
+    expect((await getReceivedComments(creator)).unreadCount).toBe(1);
+  });
+
   it('counts only what arrived after the list was marked as read', async () => {
     const { creator, author, lookId } = await createCommentThread();
     await createTestComment(author, lookId);

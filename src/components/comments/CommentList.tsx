@@ -4,6 +4,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CommentThread } from '../../hooks/useCommentThread';
+import type { PagedQuery } from '../../queries/usePagedQuery';
 import { spacing } from '../../styles/spacing';
 import type { Comment } from '../../types/api.generated';
 import { EmptyState } from '../common/EmptyState';
@@ -14,15 +15,22 @@ import { CommentMenu } from './CommentMenu';
 import { CommentRow } from './CommentRow';
 import { PendingCommentRow } from './PendingCommentRow';
 
+function pinComment(query: PagedQuery<Comment>, comment: Comment): PagedQuery<Comment> {
+  if (!query.data) return query;
+  return { ...query, data: [comment, ...query.data.filter(({ id }) => id !== comment.id)] };
+}
+
 type Props = {
   ref: Ref<FlashListRef<Comment>>;
   thread: CommentThread;
   header?: ReactNode;
+  /** Listed first, whatever its age. */
+  pinnedComment?: Comment;
   /** No composer follows the list. */
   isReadOnly?: boolean;
 };
 
-export function CommentList({ ref, thread, header, isReadOnly = false }: Props) {
+export function CommentList({ ref, thread, header, pinnedComment, isReadOnly = false }: Props) {
   const { creatorId, query, outbox, startReply } = thread;
   // The list holds the menu, because a recycled row would carry it over to another comment.
   const [menuComment, setMenuComment] = useState<Comment | null>(null);
@@ -37,7 +45,7 @@ export function CommentList({ ref, thread, header, isReadOnly = false }: Props) 
     <>
       <PagedList
         ref={ref}
-        query={query}
+        query={pinnedComment ? pinComment(query, pinnedComment) : query}
         tabIndex={0}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useCommentThread } from '../../hooks/useCommentThread';
 import { useCommentCount } from '../../queries/comments';
 import { hasErrorCode } from '../../services/api/apiError';
-import type { Comment, QuotedComment } from '../../types/api.generated';
+import { hasComposerDraft } from '../../stores/composerStore';
+import type { Comment } from '../../types/api.generated';
 import { formatCommentsTitle } from '../../utils/comments';
 import { EmptyState } from '../common/EmptyState';
 import { ListSheet } from '../common/ListSheet';
@@ -18,8 +19,8 @@ import { CommentList } from './CommentList';
 type Props = {
   lookId: string;
   creatorId: string;
-  /** The composer opens with this comment quoted. */
-  replyTo?: QuotedComment;
+  /** Listed first, and quoted unless the composer already holds a draft. */
+  replyTo?: Comment;
   onClose: () => void;
 };
 
@@ -28,7 +29,9 @@ export function CommentsSheet({ lookId, creatorId, replyTo, onClose }: Props) {
   const commentCount = useCommentCount(lookId) ?? 0;
   const listRef = useRef<FlashListRef<Comment>>(null);
 
-  const startInitialReply = useEffectEvent(() => replyTo && thread.startReply(replyTo));
+  const startInitialReply = useEffectEvent(() => {
+    if (replyTo && !hasComposerDraft(thread.threadKey)) thread.startReply(replyTo);
+  });
   useEffect(() => startInitialReply(), []);
 
   if (hasErrorCode(thread.query.error, 'not_found')) {
@@ -47,7 +50,7 @@ export function CommentsSheet({ lookId, creatorId, replyTo, onClose }: Props) {
   return (
     <ListSheet title={formatCommentsTitle(commentCount)} onClose={onClose}>
       <View style={styles.list}>
-        <CommentList ref={listRef} thread={thread} />
+        <CommentList ref={listRef} thread={thread} pinnedComment={replyTo} />
         <OfflinePill style={styles.offlinePill} />
       </View>
       <CommentComposer

@@ -4,6 +4,7 @@ import { type ReactElement, type Ref, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useNextPageLoader } from '../../hooks/useNextPageLoader';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { PagedQuery } from '../../queries/usePagedQuery';
 import { ErrorState } from './ErrorState';
@@ -28,17 +29,12 @@ export function PagedList<Item>({
   const isInsideSheet = use(IsInsideSheetContext);
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const refreshProps = usePullToRefresh(query.refetch);
+  const handleEndReached = useNextPageLoader(query);
   const paddingBottom = useBottomPadding();
 
   function getPlaceholder() {
     if (query.data) return emptyState;
     return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
-  }
-
-  function handleEndReached() {
-    // Loading a page would cancel a refetch, and a page that failed waits for Retry.
-    const canLoadPage = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
-    if (canLoadPage) void query.fetchNextPage();
   }
 
   return (

@@ -27,7 +27,7 @@ export function OutboxStatus({ item, onRetry, style }: Props) {
 
   return (
     <View style={[styles.failure, style]}>
-      <ErrorText message={`Not sent. ${item.errorMessage ?? 'Swingtag closed while sending.'}`} />
+      <ErrorText message={`Not sent. ${item.errorMessage ?? 'Sending was interrupted.'}`} />
       <View style={styles.actions}>
         <Button
           label="Retry"

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useOutbox } from '../../hooks/useOutbox';
 import { useSocketRoom } from '../../hooks/useSocketRoom';
 import { useMessageHistory } from '../../queries/messages';
-import { refreshQueries } from '../../services/queryClient';
+import { scheduleRefresh } from '../../services/queryClient';
 import { queryKeys } from '../../services/queryKeys';
 import { sendMessage } from '../../stores/messageHistory';
 import { spacing } from '../../styles/spacing';
@@ -34,7 +34,7 @@ export function ConversationThread({ conversation }: Props) {
   const outbox = useOutbox(threadKey, (request) => sendMessage(id, request), history?.items);
   const hasMessages = outbox.items.length > 0 || !!history?.items.length;
 
-  useSocketRoom('conversation', id, () => void refreshQueries(queryKeys.messages(id)));
+  useSocketRoom('conversation', id, () => void scheduleRefresh(queryKeys.messages(id)));
 
   return (
     <ComposerKeyboardView>

@@ -19,6 +19,7 @@ type Props = {
   previewLineCount?: number;
   timestamp: string | undefined;
   isUnread: boolean;
+  /** Sits beside the pressable area, so it can be a button. */
   trailing?: ReactNode;
   onPress: () => void;
 };
@@ -34,31 +35,33 @@ export function InboxRow({
   onPress,
 }: Props) {
   return (
-    <AppPressable onPress={onPress} style={styles.row}>
-      <Avatar user={user} size={INBOX_AVATAR_SIZE} />
-      <View style={styles.text}>
-        <View style={styles.line}>
-          <ControlText variant="bodyStrong" style={styles.text}>
-            {formatParticipant(user)}
-          </ControlText>
-          <ControlText variant="caption" color="textSecondary">
-            {timestamp && formatRelativeTime(timestamp)}
-          </ControlText>
+    <View style={styles.row}>
+      <AppPressable onPress={onPress} style={styles.summary}>
+        <Avatar user={user} size={INBOX_AVATAR_SIZE} />
+        <View style={styles.text}>
+          <View style={styles.line}>
+            <ControlText variant="bodyStrong" style={styles.text}>
+              {formatParticipant(user)}
+            </ControlText>
+            <ControlText variant="caption" color="textSecondary">
+              {timestamp && formatRelativeTime(timestamp)}
+            </ControlText>
+          </View>
+          <View style={styles.line}>
+            <AppText
+              variant={isUnread ? 'bodyMedium' : 'body'}
+              color={isUnread ? 'text' : 'textSecondary'}
+              numberOfLines={previewLineCount}
+              style={styles.text}
+            >
+              {preview}
+            </AppText>
+            {isUnread && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
+          </View>
         </View>
-        <View style={styles.line}>
-          <AppText
-            variant={isUnread ? 'bodyMedium' : 'body'}
-            color={isUnread ? 'text' : 'textSecondary'}
-            numberOfLines={previewLineCount}
-            style={styles.text}
-          >
-            {preview}
-          </AppText>
-          {isUnread && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
-        </View>
-      </View>
+      </AppPressable>
       {trailing}
-    </AppPressable>
+    </View>
   );
 }
 
@@ -68,6 +71,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     paddingVertical: 9,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useKeyboardAutoScroll } from '../../hooks/useKeyboardAutoScroll';
+import { useLastVisibleIndex } from '../../hooks/useLastVisibleIndex';
 import { useLoadOlderMessages, useReadReceipt } from '../../queries/messages';
 import type { OutboxItem } from '../../stores/composerStore';
 import { spacing } from '../../styles/spacing';
@@ -31,7 +32,7 @@ type Props = {
 export function MessageList({ conversation, history, outboxItems, onRetry }: Props) {
   const rows = buildMessageRows(history, outboxItems, useCurrentUser().id);
   const listRef = useRef<FlashListRef<MessageRowData>>(null);
-  const [lastVisibleIndex, setLastVisibleIndex] = useState(-1);
+  const { lastVisibleIndex, listProps } = useLastVisibleIndex(rows.length);
   const [menuMessage, setMenuMessage] = useState<Message | null>(null);
   const olderMessages = useLoadOlderMessages(conversation.id);
 
@@ -66,10 +67,8 @@ export function MessageList({ conversation, history, outboxItems, onRetry }: Pro
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setLastVisibleIndex(viewableItems.at(-1)?.index ?? -1)
-        }
         keyboardShouldPersistTaps="handled"
+        {...listProps}
       />
       {hasUnreadBelow && (
         <Animated.View

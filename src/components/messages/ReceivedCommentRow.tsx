@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { PHOTO_ASPECT_RATIO, radii, sizes } from '../../styles/spacing';
 import type { ReceivedComment } from '../../types/api.generated';
 import { getCommentPreview } from '../../utils/comments';
+import { AppPressable } from '../common/AppPressable';
 import { PhotoImage } from '../look/PhotoImage';
 import { InboxRow } from './InboxRow';
 
@@ -14,6 +16,7 @@ type Props = {
 };
 
 export function ReceivedCommentRow({ comment, isUnread, onPress }: Props) {
+  const navigation = useStackNavigation();
   const { author, createdAt, look, replyTo } = comment;
   const isReplyToViewer = replyTo?.author.id === useCurrentUser().id;
   const preview = getCommentPreview(comment);
@@ -26,7 +29,12 @@ export function ReceivedCommentRow({ comment, isUnread, onPress }: Props) {
       timestamp={createdAt}
       isUnread={isUnread}
       trailing={
-        <PhotoImage url={look.thumbnailUrl} thumbhash={look.thumbhash} style={styles.thumbnail} />
+        <AppPressable
+          aria-label="Open the look"
+          onPress={() => navigation.push('LookDetail', { lookId: look.id })}
+        >
+          <PhotoImage url={look.thumbnailUrl} thumbhash={look.thumbhash} style={styles.thumbnail} />
+        </AppPressable>
       }
       onPress={onPress}
     />

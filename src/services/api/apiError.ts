@@ -1,4 +1,4 @@
-import type { AxiosError } from 'axios';
+import { AxiosError } from 'axios';
 
 import type { ErrorCode, ErrorResponse } from '../../types/api.generated';
 
@@ -14,7 +14,7 @@ export class ApiError extends Error {
   // A proxy can answer with an empty or HTML body, so the error object may be absent.
   constructor(cause: AxiosError<Partial<ErrorResponse> | null>) {
     const details = cause.response?.data?.error;
-    super(details?.message ?? cause.message);
+    super(details?.message ?? cause.message, { cause });
     this.status = cause.response?.status ?? null;
     this.code = details?.code ?? (cause.response ? 'internal_error' : 'network_error');
     this.fields = details?.fields ?? {};
@@ -29,4 +29,8 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
 export function isRefusal(error: unknown): boolean {
   if (!(error instanceof ApiError) || error.status === null) return false;
   return error.status < 500 && error.status !== 408 && error.status !== 429;
+}
+
+export function isTimeout({ cause }: Error): boolean {
+  return cause instanceof AxiosError && cause.code === AxiosError.ECONNABORTED;
 }

@@ -72,3 +72,14 @@ it('disappears on sign-out', async () => {
 
   expect(screen.queryByText(BANNER_TEXT)).toBeNull();
 });
+
+it('does not show for a comment on the look that is open', async () => {
+  const user = addUser();
+  const { id: commentId, lookId } = addComment(addLook({ creator: user }));
+  await renderApp({ user, route: { name: 'LookDetail', params: { lookId } } });
+  await screen.findByLabelText('Write a comment');
+
+  await emitNotification(user, { kind: 'comment', lookId, commentId });
+
+  expect(screen.queryByText(BANNER_TEXT)).toBeNull();
+});
