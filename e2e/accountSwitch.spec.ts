@@ -1,14 +1,8 @@
-import {
-  getField,
-  getHeading,
-  openSettings,
-  submitCredentials,
-  tapButton,
-} from './support/accounts';
-import { getCaptionButton, getVoteButton } from './support/feed';
+import { openSettings, submitCredentials } from './support/accounts';
+import { getButton, getField, getHeading, openTab, tapButton } from './support/controls';
+import { EMPTY_FEED_TITLE, getCaptionButton, getVoteButton } from './support/feed';
 import { expect, test } from './support/fixtures';
-import { openConversation, openInbox, sendApiMessage } from './support/messages';
-import { getButton, openTab } from './support/social';
+import { openConversation, sendApiMessage } from './support/messages';
 
 test("signing in as someone else shows none of the first user's cards, drafts, messages or queued actions", async ({
   api,
@@ -55,7 +49,7 @@ test("signing in as someone else shows none of the first user's cards, drafts, m
   });
 
   await test.step('Lena has no messages or drafts', async () => {
-    await openInbox(page);
+    await openTab(page, 'Messages');
     await expect(getHeading(page, 'No messages yet')).toBeVisible();
     await openTab(page, 'Create');
     await expect(getField(page, 'Caption')).toHaveValue('');
@@ -70,7 +64,7 @@ test("signing in as someone else shows none of the first user's cards, drafts, m
     await expect(getCaptionButton(page)).toContainText('Trench weather');
     expect(await server.runQuery('select 1 from votes')).toEqual([]);
     await getVoteButton(page, 'NOTHING').tap();
-    await expect(getHeading(page, "You've seen everything new")).toBeVisible();
+    await expect(getHeading(page, EMPTY_FEED_TITLE)).toBeVisible();
   });
 
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(mia.id);

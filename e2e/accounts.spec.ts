@@ -1,18 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import {
-  getField,
-  getHeading,
-  openSettings,
-  pickAvatar,
-  submitCredentials,
-  tapButton,
-} from './support/accounts';
+import { openSettings, pickAvatar, submitCredentials } from './support/accounts';
 import type { ApiServer } from './support/apiServer';
+import { getButton, getField, getHeading, openTab, tapButton } from './support/controls';
+import { EMPTY_FEED_TITLE } from './support/feed';
 import { expect, test } from './support/fixtures';
-import { getButton, openTab } from './support/social';
-
-const EMPTY_FEED_TITLE = "You've seen everything new";
 
 function refuseApiConnections(page: Page, server: ApiServer) {
   return page.route(`${server.url}/**`, (route) => route.abort('connectionrefused'));

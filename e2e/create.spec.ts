@@ -2,14 +2,13 @@ import type { Page } from '@playwright/test';
 
 import type { LookPage } from '../src/types/api.generated';
 import type { ApiClient, TestUser } from './support/apiClient';
+import { closeSheet, openTab } from './support/controls';
 import {
   addPhotos,
   addTag,
-  closeSheet,
   fillTagForm,
   getTaggedPhoto,
   openGallery,
-  openNewLook,
   openTagging,
   tapPhoto,
 } from './support/createLook';
@@ -21,7 +20,7 @@ const CENTER = { x: 0.5, y: 0.5 };
 async function startTagging(api: ApiClient, openApp: (user: TestUser) => Promise<Page>) {
   const creator = await api.createUser('lena');
   const page = await openApp(creator);
-  await openNewLook(page);
+  await openTab(page, 'Create');
   await addPhotos(page, 'camel-trench.jpg');
   await openTagging(page);
   return { creator, page };
@@ -93,7 +92,7 @@ test('a draft survives a failed upload and a restart, and uploads only its missi
 }) => {
   const creator = await api.createUser('lena');
   const page = await openApp(creator);
-  await openNewLook(page);
+  await openTab(page, 'Create');
   await addPhotos(page, 'camel-trench.jpg', 'red-suit.jpg');
   await page.getByRole('textbox', { name: 'Caption' }).fill('Two ways');
   await openTagging(page);
@@ -105,7 +104,7 @@ test('a draft survives a failed upload and a restart, and uploads only its missi
 
   await page.unrouteAll();
   await page.reload();
-  await openNewLook(page);
+  await openTab(page, 'Create');
   await openTagging(page);
   await publishLook(page);
 
@@ -149,7 +148,7 @@ test('Retry uploads a photo again when its first upload has expired', async ({
 
 test('a corrupt file is refused and leaves the draft unchanged', async ({ api, openApp }) => {
   const page = await openApp(await api.createUser('lena'));
-  await openNewLook(page);
+  await openTab(page, 'Create');
   await addPhotos(page, 'camel-trench.jpg');
 
   const gallery = await openGallery(page);

@@ -1,13 +1,11 @@
 import {
   followMagicLink,
-  getField,
-  getHeading,
   openSettings,
   readMagicEmail,
   requestMagicEmail,
   submitCredentials,
-  tapButton,
 } from './support/accounts';
+import { getField, getHeading, tapButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const NEW_PASSWORD = 'a brand new password';

@@ -39,6 +39,10 @@ function insertMessages(server: ApiServer, messageCount: number) {
   );
 }
 
+function listUnreadMessages(server: ApiServer) {
+  return server.runQuery('select body from messages where read_at is null');
+}
+
 async function openOnBothDevices(openApp: (user: TestUser) => Promise<Page>) {
   const miaPage = await openApp(mia);
   const lenaPage = await openApp(lena);
@@ -172,26 +176,36 @@ test('the newest message stays in view when a keyboard shortens the list', async
   await expect(getReceivedText(page, 'Message 30')).toBeInViewport({ ratio: 1 });
 });
 
+test('a conversation that is too short to scroll is marked as read', async ({
+  server,
+  openApp,
+}) => {
+  await insertMessages(server, 5);
+
+  await openConversation(await openApp(mia), 'lena');
+
+  await expect.poll(() => listUnreadMessages(server)).toEqual([]);
+});
+
 test('a message below the visible ones stays unread until it is shown', async ({
   api,
   server,
   openApp,
 }) => {
-  const getUnreadRows = () => server.runQuery('select body from messages where read_at is null');
   await insertMessages(server, 35);
   const page = await openApp(mia);
   await openConversation(page, 'lena');
-  await expect.poll(getUnreadRows).toEqual([]);
+  await expect.poll(() => listUnreadMessages(server)).toEqual([]);
   await scrollUpTo(getReceivedText(page, 'Message 0'));
 
   await sendApiMessage(api, lena, mia, { body: 'One more thing' });
   const newMessagesButton = page.getByRole('button', { name: 'New messages' });
   await expect(newMessagesButton).toBeVisible();
-  expect(await getUnreadRows()).toEqual([{ body: 'One more thing' }]);
+  expect(await listUnreadMessages(server)).toEqual([{ body: 'One more thing' }]);
   await newMessagesButton.tap();
 
   await expect(getReceivedText(page, 'One more thing')).toBeInViewport();
-  await expect.poll(getUnreadRows).toEqual([]);
+  await expect.poll(() => listUnreadMessages(server)).toEqual([]);
 });
 
 test("a look shared from the feed opens from the recipient's banner", async ({ api, openApp }) => {

@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Conversation } from '../src/types/api.generated';
 import { type ApiClient, getDemoAssetPath, type TestUser } from './support/apiClient';
+import { EMPTY_FEED_TITLE } from './support/feed';
 import { expect, test as baseTest } from './support/fixtures';
 import { chooseSafetyOption, openSafetySetting } from './support/safety';
-
-const EMPTY_FEED_TITLE = "You've seen everything new";
 
 const test = baseTest.extend<{ moderator: TestUser }>({
   async moderator({ api, server }, provide) {

@@ -1,6 +1,7 @@
+import { getButton, openTab } from './support/controls';
 import { getLookPhoto, getVoteButton } from './support/feed';
 import { expect, test } from './support/fixtures';
-import { createCollection, getButton, openCollections, openTab } from './support/social';
+import { createCollection, openCollections } from './support/collections';
 
 const IS_WEEK_ENDING_QUERY = `
   select date_trunc('week', now(), 'UTC') <> date_trunc('week', now() + interval '90 seconds', 'UTC')

@@ -1,9 +1,7 @@
 import type { Look, Profile } from '../src/types/api.generated';
-import { getCaptionButton, getLookPhoto, getVoteButton } from './support/feed';
+import { EMPTY_FEED_TITLE, getCaptionButton, getLookPhoto, getVoteButton } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { swipeCard } from './support/touch';
-
-const EMPTY_FEED_TITLE = "You've seen everything new";
 
 const VOTES_IN_ORDER_QUERY = `
   select looks.caption, votes.value

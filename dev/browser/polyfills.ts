@@ -36,3 +36,12 @@ function suppressClickAfterDrag(event: MouseEvent) {
 
 window.addEventListener('pointerdown', handlePointerDown, { capture: true });
 window.addEventListener('click', suppressClickAfterDrag, { capture: true });
+
+// A browser scrolls even a clipped view to reveal an element, such as one in a sheet that is opening.
+function resetClippedScroll({ target }: Event) {
+  if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
+    target.scrollTop = 0;
+  }
+}
+
+window.addEventListener('scroll', resetClippedScroll, { capture: true });

@@ -1,14 +1,12 @@
 import {
   followMagicLink,
-  getField,
-  getHeading,
   openSettings,
   pickAvatar,
   readMagicEmail,
   submitCredentials,
-  tapButton,
 } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { getField, getHeading, tapButton } from '../support/controls';
 import { getVoteButton } from '../support/feed';
 import { test } from '../support/fixtures';
 

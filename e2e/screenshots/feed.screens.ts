@@ -1,12 +1,17 @@
 import { captureScreen } from '../support/captureScreen';
-import { getCaptionButton, getLookPhoto, getVoteButton } from '../support/feed';
+import { EMPTY_FEED_TITLE, getCaptionButton, getLookPhoto, getVoteButton } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { startTouch } from '../support/touch';
 
 const EXTREME_PHOTOS = [
   { name: 'white', background: 'white', width: 450, height: 600 },
   { name: 'black', background: 'black', width: 450, height: 600 },
-  { name: 'landscape', background: 'conic-gradient(teal, gold, teal)', width: 800, height: 450 },
+  {
+    name: 'landscape',
+    background: 'repeating-conic-gradient(teal 0 5%, gold 0 10%)',
+    width: 800,
+    height: 450,
+  },
 ];
 
 test('feed and shopping', async ({ api, openApp }) => {
@@ -18,7 +23,7 @@ test('feed and shopping', async ({ api, openApp }) => {
   await page.getByRole('button', { name: /^Undo\./ }).tap();
   await captureScreen(page, 'feed-card');
 
-  const touch = await startTouch(getLookPhoto(page));
+  const touch = await startTouch(getLookPhoto(page), { x: 0.5, y: 0.12 });
   await touch.moveBy({ x: 130 });
   await captureScreen(page, 'feed-swiping-right');
   await touch.moveBy({ x: -240 });
@@ -51,7 +56,7 @@ test.describe('without demo data', () => {
 
   test('feed states', async ({ api, openApp }) => {
     const page = await openApp(await api.createUser('mia_fit'));
-    await page.getByText("You've seen everything new").waitFor();
+    await page.getByText(EMPTY_FEED_TITLE).waitFor();
     await captureScreen(page, 'feed-empty');
 
     await page.getByRole('tab', { name: 'Following' }).tap();
@@ -69,7 +74,7 @@ test.describe('without demo data', () => {
 
     await page.unroute('**/feed?*');
     await page.reload();
-    await page.getByText("You've seen everything new").waitFor();
+    await page.getByText(EMPTY_FEED_TITLE).waitFor();
     await page.context().setOffline(true);
     await page.getByText("You're offline").waitFor();
     await captureScreen(page, 'feed-offline-empty');
@@ -102,7 +107,7 @@ test.describe('without demo data', () => {
 
   test('render error', async ({ api, openApp }) => {
     const page = await openApp(await api.createUser('mia_fit'));
-    await page.getByText("You've seen everything new").waitFor();
+    await page.getByText(EMPTY_FEED_TITLE).waitFor();
     const look = await api.createLook(await api.createUser('lena'));
     // React throws when it renders an object as text, and logs the error that the app catches.
     await page.route('**/feed?*', (route) =>

@@ -1,7 +1,8 @@
 import { captureScreen } from '../support/captureScreen';
 import { captureStates } from '../support/captureStates';
+import { openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { openConversation, openInbox, sendApiMessage, sendText } from '../support/messages';
+import { openConversation, sendApiMessage, sendText } from '../support/messages';
 
 const MESSAGES_URL = /\/messages\?/;
 
@@ -10,7 +11,7 @@ test('messages', async ({ api, openApp }) => {
   const page = await openApp(mia);
   const backButton = page.getByRole('button', { name: 'Back', exact: true });
 
-  await openInbox(page);
+  await openTab(page, 'Messages');
   await expect(page.getByText('Shared a look')).toBeVisible();
   await captureScreen(page, 'messages-inbox');
 

@@ -1,14 +1,10 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
 import { getDemoAssetPath } from '../support/apiClient';
 import { captureScreen } from '../support/captureScreen';
+import { closeSheet } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { chooseSafetyOption, openSafetySetting } from '../support/safety';
-
-async function closeSheet(page: Page) {
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
-}
 
 test('reporting, blocking and moderation', async ({ api, openApp }) => {
   const page = await openApp(await api.logInDemoUser('moderator'));
@@ -17,7 +13,7 @@ test('reporting, blocking and moderation', async ({ api, openApp }) => {
   await page.getByRole('button', { name: 'Report look' }).tap();
   await page.getByRole('radio', { name: 'Scam link' }).tap();
   await captureScreen(page, 'safety-report');
-  await closeSheet(page);
+  await closeSheet(page, 'Close');
 
   await chooseSafetyOption(page, 'Block @');
   await captureScreen(page, 'safety-block');
@@ -37,7 +33,7 @@ test('reporting, blocking and moderation', async ({ api, openApp }) => {
   await page.getByRole('button', { name: 'Look · 5 reports' }).tap();
   await expect(page.getByRole('dialog').getByRole('img', { name: 'Photo 1 of 1' })).toBeVisible();
   await captureScreen(page, 'moderation-detail');
-  await closeSheet(page);
+  await closeSheet(page, 'Close');
   await page.getByRole('button', { name: 'Suspend user' }).first().tap();
   await captureScreen(page, 'moderation-suspend');
   await page.getByRole('button', { name: 'Suspend', exact: true }).tap();
@@ -92,7 +88,7 @@ test.describe('without demo data', () => {
     await page.getByRole('button', { name: 'Account · 1 report' }).tap();
     await expect(page.getByRole('img', { name: 'Profile photo' })).toBeVisible();
     await captureScreen(page, 'moderation-long-text-detail');
-    await closeSheet(page);
+    await closeSheet(page, 'Close');
 
     await page.context().setOffline(true);
     await page.getByRole('tab', { name: 'Resolved' }).tap();

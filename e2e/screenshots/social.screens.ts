@@ -1,8 +1,9 @@
 import { captureScreen } from '../support/captureScreen';
 import { captureStates } from '../support/captureStates';
+import { getButton, openTab } from '../support/controls';
 import { getCaptionButton, getLookPhoto } from '../support/feed';
 import { expect, test } from '../support/fixtures';
-import { createCollection, getButton, openCollections, openTab } from '../support/social';
+import { createCollection, openCollections } from '../support/collections';
 import { startTouch } from '../support/touch';
 
 test('profiles, collections and leaderboard', async ({ api, openApp }) => {

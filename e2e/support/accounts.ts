@@ -1,22 +1,10 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getDemoAssetPath, TEST_PASSWORD } from './apiClient';
 import type { ApiServer } from './apiServer';
-import { getButton, openTab } from './social';
+import { getField, getHeading, openTab, tapButton } from './controls';
 
 const MAGIC_EMAIL_PATTERN = /(http\S+token=\S+)\s+Or type this code in the app: (\d{6})/g;
-
-export async function tapButton(page: Page, name: string) {
-  await getButton(page, name).tap();
-}
-
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export function getHeading(page: Page, name: string): Locator {
-  return page.getByRole('heading', { name });
-}
 
 /** Goes from Welcome through the form whose button is `action`. */
 export async function submitCredentials(

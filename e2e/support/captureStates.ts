@@ -1,7 +1,7 @@
 import type { Locator, Route } from '@playwright/test';
 
 import { captureScreen } from './captureScreen';
-import { getButton } from './social';
+import { getButton } from './controls';
 
 /** Taps `opener`, and captures its screen while `urlPattern` fails, loads and returns nothing. */
 export async function captureStates(

@@ -15,9 +15,9 @@ export function postComment(api: ApiClient, author: TestUser, lookId: string, bo
 
 export async function openComments(page: Page) {
   await page.getByRole('button', { name: /^Comments/ }).tap();
-  // Acting on a sheet that is still sliding in makes Playwright scroll its container.
   const composer = page.getByRole('textbox', { name: 'Write a comment' });
   await expect(composer).toBeInViewport({ ratio: 1 });
+  // Hovering waits until the sheet has stopped moving.
   await composer.hover();
 }
 
@@ -33,5 +33,7 @@ export async function waitForClipPreview(page: Page) {
 }
 
 export async function holdMicrophone(page: Page) {
-  return startTouch(page.getByRole('button', { name: 'Record a voice clip' }));
+  const recordButton = page.getByRole('button', { name: 'Record a voice clip' });
+  await expect(recordButton).toBeEnabled();
+  return startTouch(recordButton);
 }

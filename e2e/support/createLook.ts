@@ -1,12 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getDemoAssetPath } from './apiClient';
+import { closeSheet } from './controls';
 
 type Position = { x: number; y: number };
-
-export async function openNewLook(page: Page) {
-  await page.getByRole('tab', { name: 'Create' }).tap();
-}
 
 export async function openGallery(page: Page) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -42,11 +39,6 @@ export async function fillTagForm(page: Page, textByLabel: Record<string, string
   for (const [label, text] of Object.entries(textByLabel)) {
     await page.getByRole('textbox', { name: label }).fill(text);
   }
-}
-
-export async function closeSheet(page: Page, buttonName: string) {
-  await page.getByRole('dialog').getByRole('button', { name: buttonName }).tap();
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
 }
 
 export async function addTag(page: Page, position: Position, textByLabel: Record<string, string>) {

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+export const EMPTY_FEED_TITLE = "You've seen everything new";
+
 /** The photo of the top feed card, or of Look detail. No other photo is in the accessibility tree. */
 export function getLookPhoto(page: Page): Locator {
   return page.getByRole('button', { name: /^Look by @/ });

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import type { Conversation, Message } from '../../src/types/api.generated';
 import type { ApiClient, TestUser } from './apiClient';
+import { openTab } from './controls';
 
 export async function sendApiMessage(
   api: ApiClient,
@@ -21,12 +22,8 @@ export async function sendApiMessage(
   });
 }
 
-export async function openInbox(page: Page) {
-  await page.getByRole('tab', { name: /Messages/ }).tap();
-}
-
 export async function openConversation(page: Page, handle: string) {
-  await openInbox(page);
+  await openTab(page, 'Messages');
   await page.getByRole('button', { name: new RegExp(`^@?${handle} `) }).tap();
 }
 

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { openSettings } from './accounts';
+
 export async function openSafetySetting(page: Page, name: 'Blocked users' | 'Moderation') {
-  await page.getByRole('tab', { name: 'Profile' }).tap();
-  await page.getByRole('button', { name: 'Settings' }).tap();
+  await openSettings(page);
   await page.getByRole('button', { name }).tap();
 }
 

@@ -7,14 +7,14 @@ const SWIPE_WIDTH_FRACTION = 0.45;
 
 type Offset = { x?: number; y?: number };
 
-/** Puts a finger on the centre of `target`. Playwright's own touchscreen can only tap. */
-export async function startTouch(target: Locator) {
+/** Touches `target` at `position`, in fractions of its size. Playwright's touchscreen can only tap. */
+export async function startTouch(target: Locator, position = { x: 0.5, y: 0.5 }) {
   const box = await target.boundingBox();
   if (!box) {
     throw new Error(`Cannot touch ${target}: it is not visible`);
   }
   const session = await getCdpSession(target.page());
-  const point = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const point = { x: box.x + box.width * position.x, y: box.y + box.height * position.y };
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point] });
 
   return {

@@ -1,12 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).tap();
-}
+import { getButton, openTab } from './controls';
 
 export async function openCollections(page: Page) {
   await openTab(page, 'Profile');
