@@ -90,6 +90,21 @@ test('fast swipes each vote on the card that was on top', async ({ api, server, 
   await expect.poll(() => server.runQuery(VOTES_IN_ORDER_QUERY)).toEqual(expectedVotes);
 });
 
+test('the next card grows to full size after a vote by button', async ({ api, openApp }) => {
+  const creator = await api.createUser('lena');
+  const voteCount = 4;
+  for (let index = 0; index <= voteCount; index++) await api.createLook(creator);
+  const page = await openApp(await api.createUser('mia'));
+  const getCardScale = () =>
+    getLookPhoto(page).evaluate((photo) => photo.getBoundingClientRect().width / photo.clientWidth);
+
+  for (let index = 0; index < voteCount; index++) {
+    await getVoteButton(page, 'THING').tap();
+
+    await expect.poll(getCardScale).toBeCloseTo(1, 3);
+  }
+});
+
 test('with Reduce Motion a voted card fades without moving', async ({ api, openApp }) => {
   await api.createLook(await api.createUser('lena'));
   const page = await openApp(await api.createUser('mia'));

@@ -23,8 +23,10 @@ type Options = {
 
 /** Publishes this card's drag to the stack, and grows this card as the one above is dragged away. */
 export function useCardScale({ lookId, coveringLookId, swipeProgress, stackDrag }: Options) {
-  const restingGrowth = coveringLookId === undefined ? 1 : 0;
-  const growth = useSharedValue(restingGrowth);
+  const targetGrowth = coveringLookId === undefined ? 1 : 0;
+  // Separate values, because a late update from the leaving card would cancel a running timing.
+  const restingGrowth = useSharedValue(targetGrowth);
+  const dragGrowth = useSharedValue(0);
 
   useAnimatedReaction(
     () => Math.abs(swipeProgress.get()),
@@ -34,13 +36,14 @@ export function useCardScale({ lookId, coveringLookId, swipeProgress, stackDrag 
   useAnimatedReaction(
     () => stackDrag.get(),
     (drag) => {
-      if (drag && drag.lookId === coveringLookId) growth.set(drag.progress);
+      if (drag && drag.lookId === coveringLookId) dragGrowth.set(drag.progress);
     },
   );
 
-  useEffect(() => growth.set(withTiming(restingGrowth)), [growth, restingGrowth]);
+  useEffect(() => restingGrowth.set(withTiming(targetGrowth)), [restingGrowth, targetGrowth]);
 
-  return useAnimatedStyle(() => ({
-    transform: [{ scale: interpolate(growth.get(), [0, 1], [COVERED_CARD_SCALE, 1]) }],
-  }));
+  return useAnimatedStyle(() => {
+    const growth = Math.max(restingGrowth.get(), dragGrowth.get());
+    return { transform: [{ scale: interpolate(growth, [0, 1], [COVERED_CARD_SCALE, 1]) }] };
+  });
 }
