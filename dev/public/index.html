@@ -38,6 +38,11 @@
         field-sizing: content;
       }
 
+      /* A word that is wider than its row breaks, as on a phone. */
+      :where([dir='auto']) {
+        min-width: 0;
+      }
+
       /* A mouse drag on a photo swipes the card instead of dragging the image. */
       img {
         pointer-events: none;

@@ -50,5 +50,8 @@ export async function captureScreen(page: Page, name: string) {
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(path.join(outputDirectory, `${name}.png`), await captureStableFrame(page));
 
-  expect.soft(await findSeriousViolations(page), `axe violations on "${name}"`).toEqual([]);
+  // Polls, because a toast that is fading out has a low contrast for a moment.
+  await expect.soft
+    .poll(() => findSeriousViolations(page), `axe violations on "${name}"`)
+    .toEqual([]);
 }

@@ -1,8 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 360;
+import { MAX_CONTROL_FONT_SCALE } from '../styles/typography';
 
-/** True on the smallest phones, where decoration gives way to text. */
+const MIN_REGULAR_WIDTH = 340;
+
+/** True when a small phone or large text leaves so little width that decoration is dropped. */
 export function useIsNarrowScreen(): boolean {
-  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.min(fontScale, MAX_CONTROL_FONT_SCALE) < MIN_REGULAR_WIDTH;
 }

@@ -27,7 +27,7 @@ export function SearchField({ value, onChangeText, isLoading, autoFocus }: Props
       <AppTextInput
         role="searchbox"
         aria-label="Search people"
-        placeholder="Search by name or @handle"
+        placeholder="Name or @handle"
         value={value}
         onChangeText={onChangeText}
         autoFocus={autoFocus}
