@@ -31,3 +31,7 @@ export async function sendText(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Write a message' }).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).tap();
 }
+
+export function getReceivedText(page: Page, body: string) {
+  return page.getByRole('button', { name: body, exact: true });
+}

@@ -24,7 +24,7 @@ function quoteDatabaseName(databaseUrl: string) {
   return pg.escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
-export function replaceDatabaseName(databaseUrl: string, databaseName: string) {
+function replaceDatabaseName(databaseUrl: string, databaseName: string) {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;

@@ -38,5 +38,3 @@ export async function spawnServer(nodeArguments: string[], environment: NodeJS.P
     },
   };
 }
-
-export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;

@@ -15,7 +15,7 @@ import { saveUserFile } from '../stores/userFiles';
 import { createWaveform } from '../utils/waveform';
 import { useMicrophonePermission } from './useMicrophonePermission';
 
-export type RecorderPhase = 'idle' | 'starting' | 'recording' | 'saving';
+type RecorderPhase = 'idle' | 'starting' | 'recording' | 'saving';
 
 /** Why the last attempt produced no clip. */
 export type RecorderOutcome = 'permissionGranted' | 'tooShort' | 'failed';

@@ -32,7 +32,7 @@ const lookDraftSchema = z.object({
 });
 
 export type DraftPhoto = z.infer<typeof draftPhotoSchema>;
-export type LookDraft = z.infer<typeof lookDraftSchema>;
+type LookDraft = z.infer<typeof lookDraftSchema>;
 
 function createEmptyDraft(): LookDraft {
   return { lookId: randomUUID(), caption: '', photos: [], submission: 'none' };

@@ -4,7 +4,6 @@ export const spacing = {
   md: 12,
   lg: 16,
   xl: 24,
-  xxl: 32,
   gutter: 16,
 } as const;
 

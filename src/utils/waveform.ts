@@ -1,4 +1,4 @@
-export const WAVEFORM_LEVEL_COUNT = 40;
+const WAVEFORM_LEVEL_COUNT = 40;
 export const MAX_LEVEL = 100;
 
 const SILENCE_DECIBELS = -55;

@@ -6,7 +6,7 @@ import type { ApiRequest, RouteKey } from './types';
  * `connection_dropped` closes the connection before the route runs, and `response_lost` after it
  * has run.
  */
-export type Failure =
+type Failure =
   | { status: number; code: ErrorCode; fields?: Record<string, string> }
   | 'connection_dropped'
   | 'response_lost';

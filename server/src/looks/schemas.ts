@@ -74,4 +74,3 @@ export const lookPageSchema = createPageSchema(lookSchema).meta({ id: 'LookPage'
 export type CreateLookRequest = z.infer<typeof createLookRequestSchema>;
 export type UpdateLookRequest = z.infer<typeof updateLookRequestSchema>;
 export type LookPhoto = z.infer<typeof lookPhotoSchema>;
-export type Look = z.infer<typeof lookSchema>;

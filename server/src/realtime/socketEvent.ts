@@ -17,7 +17,7 @@ type SocketEventDefinition<Payload> = {
   }) => Promise<void> | void;
 };
 
-export type SocketEvent = {
+type SocketEvent = {
   name: string;
   payload: z.ZodType;
   serve: (

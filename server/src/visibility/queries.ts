@@ -13,13 +13,10 @@ export async function areUsersBlocked(db: Database, viewerId: string, userId: st
   return user !== undefined;
 }
 
-export async function canSeeUser(db: Database, viewerId: string, userId: string) {
-  const user = await selectUserId(db, userId).where(isUserVisible(viewerId)).executeTakeFirst();
-  return user !== undefined;
-}
-
 export async function assertUserVisible(db: Database, viewerId: string, userId: string) {
-  if (!(await canSeeUser(db, viewerId, userId))) throw new NotFoundError('User', userId);
+  await selectUserId(db, userId)
+    .where(isUserVisible(viewerId))
+    .executeTakeFirstOrThrow(() => new NotFoundError('User', userId));
 }
 
 export async function assertProfileVisible(db: Database, viewerId: string, userId: string) {
