@@ -24,6 +24,7 @@ describe('voting', () => {
     ['thing', 'a drag to the right', RIGHT_SWIPE],
     ['nothing', 'a drag to the left', LEFT_SWIPE],
     ['thing', 'a short flick to the right', { translationX: 40, velocityX: 1_200 }],
+    ['thing', 'a drag that activates late', { activationX: 130, translationX: 30 }],
   ])('votes %s on %s', async (value, _description, drag) => {
     const look = addLook();
     await renderFeed(look);

@@ -11,7 +11,7 @@ export const EMPTY_FEED_TITLE = "You've seen everything new";
 export const RIGHT_SWIPE = { translationX: 200 };
 export const LEFT_SWIPE = { translationX: -200 };
 
-type Drag = { translationX: number; velocityX?: number; state?: State };
+type Drag = { translationX: number; activationX?: number; velocityX?: number; state?: State };
 
 export function addLooks(lookCount: number): Look[] {
   return Array.from({ length: lookCount }, () => addLook());
@@ -27,11 +27,12 @@ export async function renderFeed(topLook: Look, user = addUser()) {
   await findLookPhoto(topLook);
 }
 
-export async function fireDrag(gestureTestId: string, { state = State.END, ...event }: Drag) {
+export async function fireDrag(gestureTestId: string, drag: Drag) {
+  const { state = State.END, activationX = 0, ...event } = drag;
   await act(async () =>
     fireGestureHandler(getByGestureTestId(gestureTestId), [
       { state: State.BEGAN },
-      { state: State.ACTIVE },
+      { state: State.ACTIVE, absoluteX: activationX },
       { state: State.ACTIVE, ...event },
       { state, velocityX: 0, ...event },
     ]),
