@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import type { Message } from '../src/types/api.generated';
 import type { TestUser } from './support/apiClient';
 import { getLookPhoto } from './support/feed';
 import { expect, test } from './support/fixtures';
@@ -15,10 +16,11 @@ const CONNECT_PACKET_PATTERN = /^40/;
 
 let mia: TestUser;
 let lena: TestUser;
+let firstMessage: Message;
 
 test.beforeEach(async ({ api }) => {
   [mia, lena] = await Promise.all([api.createUser('mia'), api.createUser('lena')]);
-  await sendApiMessage(api, lena, mia, { body: 'Message 0' });
+  firstMessage = await sendApiMessage(api, lena, mia, { body: 'Message 0' });
 });
 
 async function openOnBothDevices(openApp: (user: TestUser) => Promise<Page>) {
