@@ -29,11 +29,13 @@ function startWorker(context: CoreContext) {
 
 async function runWorker(context: CoreContext, stopRequest: Promise<unknown>) {
   const worker = await startWorker(context);
-  const isStopRequested = await Promise.race([
+  const shouldStopWorker = await Promise.race([
     stopRequest.then(() => true),
+    // graphile-worker caches a failed task lookup, after which every poll for a job fails.
+    once(worker.events, 'worker:getJob:error').then(() => true),
     worker.promise.then(() => false),
   ]);
-  if (isStopRequested) await worker.stop();
+  if (shouldStopWorker) await worker.stop();
 }
 
 /** graphile-worker stops permanently after some database errors, so it is restarted until `stop`. */
