@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Logger } from 'pino';
+import { IdempotentReleasePool } from './idempotentReleasePool.js';
 import type { DB } from './types.generated.js';
 
 /** The connection pool's query builder, or a transaction. */
@@ -12,7 +13,7 @@ const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 export function createPool(databaseUrl: string, logger: Logger, maxConnectionCount: number) {
-  const pool = new pg.Pool({
+  const pool = new IdempotentReleasePool({
     connectionString: databaseUrl,
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { waitForBlockedQuery } from '../support/locks.js';
-import { db } from '../support/server.js';
+import { context, db } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
 
 it('runs jobs after losing the connection on which it registers them', async () => {
@@ -17,4 +17,14 @@ it('runs jobs after losing the connection on which it registers them', async () 
   await sql`select graphile_worker.add_job('recompute-scores')`.execute(db);
 
   await expect.poll(() => db.selectFrom('leaderboards').select('period').execute()).toHaveLength(2);
+});
+
+it('lets the job runner release a pool client twice', async () => {
+  const releaseClient = await new Promise<() => void>((resolve) =>
+    context.pool.connect((_error, _client, release) => resolve(release)),
+  );
+
+  releaseClient();
+
+  expect(releaseClient).not.toThrow();
 });
